@@ -1,0 +1,24 @@
+const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
+const DAY_MS = 24 * HOUR_MS;
+
+export const MAX_JSON_BODY_BYTES = 32 * 1024;
+export const MAX_FORM_BODY_BYTES = 8 * 1024;
+
+export const MAX_TEXT_LENGTH = 64;
+export const MAX_EMAIL_LENGTH = 254;
+export const MIN_PASSWORD_LENGTH = 8;
+export const MAX_PASSWORD_LENGTH = 128;
+export const MAX_STATE_LENGTH = 256;
+
+export const MAX_GATEWAYS_PER_ACCOUNT = 20;
+export const MAX_DIAGNOSTICS_NODES = 32;
+export const MAX_DIAGNOSTICS_ERRORS = 20;
+
+export const AUTHORIZATION_CODE_LIFETIME_MS = 10 * MINUTE_MS;
+export const SESSION_IDLE_LIFETIME_MS = 90 * DAY_MS;
+export const SESSION_RENEWAL_INTERVAL_MS = HOUR_MS;
+export const DIAGNOSTICS_RETENTION_MS = 30 * DAY_MS;
+export const CLEANUP_INTERVAL_MS = 15 * MINUTE_MS;
+
+export const REQUEST_DEADLINE_MS = 2500;
