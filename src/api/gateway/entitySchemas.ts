@@ -1,0 +1,52 @@
+import { z } from 'zod';
+
+import { normalizeMac } from '@/domain/macAddress';
+
+import {
+  getDevicesResponseItem,
+  getInfoResponse,
+  getProfilesResponseItem,
+  getSecurityEventsResponseItem,
+  getUsageResponse,
+} from './generated/schemas';
+
+// These extend the generated schemas so that every MAC address is normalised on arrival.
+
+const macSchema = z.string().transform(normalizeMac).pipe(z.string());
+
+export const infoSchema = getInfoResponse.extend({
+  requesterMac: z.string().transform(normalizeMac).nullable(),
+});
+
+export const deviceSchema = getDevicesResponseItem.extend({
+  mac: macSchema,
+  // Newer firmware may know more categories than the app does.
+  category: getDevicesResponseItem.shape.category.catch('unknown'),
+});
+
+export const profileSchema = getProfilesResponseItem.extend({
+  deviceMacs: createListSchema(macSchema),
+});
+
+export const affectedRecordsSchema = z.object({
+  devices: createListSchema(deviceSchema),
+  profiles: createListSchema(profileSchema),
+});
+
+export const usageReportSchema = getUsageResponse.extend({
+  deviceSamples: createListSchema(
+    getUsageResponse.shape.deviceSamples.element.extend({ mac: macSchema }),
+  ),
+});
+
+export const securityEventSchema = getSecurityEventsResponseItem.extend({ mac: macSchema });
+
+/** Validates the items one by one and drops the invalid ones, so that they hide no others. */
+export function createListSchema<Item>(itemSchema: z.ZodType<Item>) {
+  return z.array(z.unknown()).transform((items) =>
+    items.flatMap((item) => {
+      const result = itemSchema.safeParse(item);
+      return result.success ? [result.data] : [];
+    }),
+  );
+}

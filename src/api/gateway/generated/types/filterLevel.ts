@@ -1,0 +1,12 @@
+/**
+ * Generated from docs/gateway-openapi.yaml by `npm run generate`. Do not edit.
+ */
+
+export type FilterLevel = (typeof FilterLevel)[keyof typeof FilterLevel];
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const FilterLevel = {
+  none: 'none',
+  child: 'child',
+  teen: 'teen',
+} as const;

@@ -1,0 +1,16 @@
+/**
+ * Generated from docs/gateway-openapi.yaml by `npm run generate`. Do not edit.
+ */
+
+export interface FinishExtenderSetupRequest {
+  /**
+   * @minLength 1
+   * @maxLength 64
+   */
+  nodeId: string;
+  /**
+   * Trimmed, 1 to 32 Unicode code points.
+   * @minLength 1
+   */
+  name: string;
+}

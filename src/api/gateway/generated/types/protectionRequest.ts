@@ -1,0 +1,7 @@
+/**
+ * Generated from docs/gateway-openapi.yaml by `npm run generate`. Do not edit.
+ */
+
+export interface ProtectionRequest {
+  isEnabled: boolean;
+}

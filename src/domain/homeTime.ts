@@ -1,0 +1,40 @@
+import { UTCDate } from '@date-fns/utc';
+import { addMinutes } from 'date-fns/addMinutes';
+import { subMinutes } from 'date-fns/subMinutes';
+
+import type { HomeTimeZone } from '@/api/gateway/generated/types';
+
+// A wall-clock date is a `UTCDate` whose fields read as the clock on the home's wall. date-fns
+// computes on it without consulting the phone's time zone. It is not an instant.
+
+export const UTC_TIME_ZONE: HomeTimeZone = {
+  name: 'UTC',
+  utcOffsetMinutes: 0,
+  nextTransition: null,
+};
+
+export function getUtcOffsetMinutes(instant: Date, timeZone: HomeTimeZone): number {
+  const { nextTransition } = timeZone;
+  return nextTransition && instant.getTime() >= Date.parse(nextTransition.startsAt)
+    ? nextTransition.utcOffsetMinutes
+    : timeZone.utcOffsetMinutes;
+}
+
+export function convertToWallClock(instant: Date, timeZone: HomeTimeZone): UTCDate {
+  return addMinutes(new UTCDate(instant.getTime()), getUtcOffsetMinutes(instant, timeZone));
+}
+
+/**
+ * Returns the first instant at which the home's clock shows `wallClock` or later. A time that
+ * daylight saving skips gives the transition; a time that it repeats gives the first occurrence.
+ */
+export function convertToInstant(wallClock: UTCDate, timeZone: HomeTimeZone): Date {
+  const { utcOffsetMinutes, nextTransition } = timeZone;
+  const instantAtCurrentOffset = subMinutes(wallClock.getTime(), utcOffsetMinutes);
+  if (nextTransition === null) return instantAtCurrentOffset;
+
+  const transitionAt = new Date(nextTransition.startsAt);
+  if (instantAtCurrentOffset < transitionAt) return instantAtCurrentOffset;
+  const instantAtNextOffset = subMinutes(wallClock.getTime(), nextTransition.utcOffsetMinutes);
+  return instantAtNextOffset < transitionAt ? transitionAt : instantAtNextOffset;
+}
