@@ -19,6 +19,12 @@ export default defineConfig(
     },
   },
   {
+    files: ['public/**/*.js'],
+    languageOptions: {
+      globals: { document: 'readonly', navigator: 'readonly', setTimeout: 'readonly' },
+    },
+  },
+  {
     // supertest's response bodies and Vitest's asymmetric matchers are typed as `any`.
     files: ['tests/**/*.ts'],
     rules: {

@@ -10,6 +10,7 @@ export const MAX_EMAIL_LENGTH = 254;
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 128;
 export const MAX_STATE_LENGTH = 256;
+export const RECOVERY_CODE_LENGTH = 16;
 
 export const MAX_GATEWAYS_PER_ACCOUNT = 20;
 export const MAX_DIAGNOSTICS_NODES = 32;
