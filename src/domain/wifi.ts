@@ -1,0 +1,46 @@
+import type { WifiCredentials } from '@/api/gateway/generated/types';
+
+export const MAX_SSID_BYTE_COUNT = 32;
+export const MIN_WIFI_PASSWORD_LENGTH = 8;
+export const MAX_WIFI_PASSWORD_LENGTH = 63;
+
+const CURLY_QUOTE_PATTERN = /[\u2018-\u201f]/;
+const LONG_DASH_PATTERN = /[\u2010-\u2015\u2212]/;
+const PRINTABLE_ASCII_PATTERN = /^[ -~]*$/;
+const QR_RESERVED_CHARACTER_PATTERN = /[\\;,:"]/g;
+
+export type SsidError = 'empty' | 'too_long';
+export type WifiPasswordError =
+  'empty' | 'too_short' | 'too_long' | 'curly_quote' | 'long_dash' | 'non_ascii';
+
+export function countSsidBytes(ssid: string): number {
+  return new TextEncoder().encode(ssid).length;
+}
+
+/** The length is counted in UTF-8 bytes. Leading and trailing spaces are part of `ssid`. */
+export function validateSsid(ssid: string): SsidError | null {
+  if (ssid === '') return 'empty';
+  return countSsidBytes(ssid) > MAX_SSID_BYTE_COUNT ? 'too_long' : null;
+}
+
+/**
+ * Smart punctuation inserts curly quotes and long dashes unnoticed, so they have their own codes.
+ * `non_ascii` covers every other character outside printable ASCII.
+ */
+export function validateWifiPassword(password: string): WifiPasswordError | null {
+  if (password === '') return 'empty';
+  if (CURLY_QUOTE_PATTERN.test(password)) return 'curly_quote';
+  if (LONG_DASH_PATTERN.test(password)) return 'long_dash';
+  if (!PRINTABLE_ASCII_PATTERN.test(password)) return 'non_ascii';
+  if (password.length < MIN_WIFI_PASSWORD_LENGTH) return 'too_short';
+  return password.length > MAX_WIFI_PASSWORD_LENGTH ? 'too_long' : null;
+}
+
+/** Builds the ZXing format. Values are never quoted: some scanners keep the quotes. */
+export function buildWifiQrPayload({ ssid, password }: WifiCredentials): string {
+  return `WIFI:T:WPA;S:${escapeQrValue(ssid)};P:${escapeQrValue(password)};;`;
+}
+
+function escapeQrValue(value: string): string {
+  return value.replace(QR_RESERVED_CHARACTER_PATTERN, '\\$&');
+}
