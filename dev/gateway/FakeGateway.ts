@@ -1,4 +1,4 @@
-import { ApiError } from '@/api/ApiError';
+import { ApiError, hasErrorKind } from '@/api/ApiError';
 import type {
   GatewayClient,
   GatewayCredentials,
@@ -18,6 +18,7 @@ import { createControls, type GatewayControls } from './controls/createControls'
 import { createState, type FakeGatewayOptions } from './createState';
 import { ADMIN_CODE } from './defaults';
 import * as discovery from './discovery';
+import { createRevokedTokenError } from './errors';
 import { handleRequest, logRequest, type Operation } from './handleRequest';
 import * as devices from './resources/devices';
 import * as extenderSetup from './resources/extenderSetup';
@@ -177,6 +178,8 @@ export class FakeGateway implements GatewayClient {
       methodName,
       authorizeCaller: (state) => discovery.verifyCredentials(state, credentials),
       operation,
+    }).catch((error: unknown) => {
+      throw hasErrorKind(error, 'unauthorized') ? createRevokedTokenError() : error;
     });
   }
 }

@@ -1,8 +1,7 @@
-import { ApiError } from '@/api/ApiError';
 import type { DiscoveredGateway, GatewayCredentials } from '@/api/gateway/GatewayClient';
 import { parseLanHost } from '@/domain/lanHost';
 
-import { createUnreachableError } from './errors';
+import { createRevokedTokenError, createUnreachableError } from './errors';
 import { isResponding } from './handleRequest';
 import type { GatewayState } from './state';
 import { cloneJson } from './values';
@@ -33,9 +32,7 @@ export function verifyCredentials(state: GatewayState, credentials: GatewayCrede
   requireOwnHost(state, credentials.lanHost);
   if (credentials.serial !== state.identity.serial) throw createUnreachableError();
   const adminToken = state.tokensByPairingId.get(credentials.pairingId);
-  if (adminToken === undefined) {
-    throw new ApiError('unauthorized', 'The paired gateway has revoked the admin token');
-  }
+  if (adminToken === undefined) throw createRevokedTokenError();
   // With a different token, the gateway's answer to the challenge would be incorrect.
   if (adminToken !== credentials.adminToken) throw createUnreachableError();
 }

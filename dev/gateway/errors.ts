@@ -16,3 +16,8 @@ export function createConflictError(code: string, message: string): ApiError {
 export function createUnreachableError(): ApiError {
   return new ApiError('unreachable', 'The expected gateway does not respond at lanHost');
 }
+
+/** `HttpGatewayClient` reports every 401 of the paired gateway in this form, with no response. */
+export function createRevokedTokenError(): ApiError {
+  return new ApiError('unauthorized', 'The paired gateway has revoked the admin token');
+}

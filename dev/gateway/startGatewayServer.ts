@@ -4,9 +4,9 @@ import { createServer, type Server } from 'node:http';
 import cors from 'cors';
 import express from 'express';
 
+import { createControlRouter } from './controlPage/createControlRouter';
 import type { FakeGateway } from './FakeGateway';
 import { createApiRouter } from './http/createApiRouter';
-import { createControlRouter } from './http/createControlRouter';
 import { sendError } from './http/sendError';
 
 const LOOPBACK_ADDRESS = '127.0.0.1';

@@ -59,7 +59,6 @@ function createStateReaders(state: GatewayState) {
     })),
     getSwitches: bindControl(state, () => ({
       model: state.identity.model,
-      timeZoneName: state.timeZoneName,
       isReachable: state.isReachable,
       isInternetOnline: state.isInternetOnline,
       isTrafficFrozen: state.trafficFrozenAtMs !== null,
