@@ -43,7 +43,7 @@ module.exports = defineConfig([
   globalIgnores(['server', 'dist', 'android', 'ios', '**/.expo', '**/generated']),
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: true } },
+    settings: { 'import/resolver': { typescript: true }, 'import/internal-regex': '^@(assets)?/' },
     rules: {
       'no-nested-ternary': 'error',
       'import/order': [

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { spacing } from '@/design-system/spacing';
+
+import { AppText } from './AppText';
+import { layoutStyles } from './layoutStyles';
+import { StatusDot } from './StatusDot';
+
+const NARROW_PHONE_MAX_WIDTH = 350;
+
+interface LargeHeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Marks the subtitle as a live value. */
+  hasLiveDot?: boolean;
+  trailing?: ReactNode;
+}
+
+/** The title of a tab. */
+export function LargeHeader({ title, subtitle, hasLiveDot, trailing }: LargeHeaderProps) {
+  const titleVariant = useWindowDimensions().width > NARROW_PHONE_MAX_WIDTH ? 'title' : 'heading';
+  return (
+    <View style={[layoutStyles.wrappingRow, styles.header]}>
+      <View style={styles.titles}>
+        <AppText accessibilityRole="header" variant={titleVariant} numberOfLines={2}>
+          {title}
+        </AppText>
+        {subtitle !== undefined && (
+          <View style={layoutStyles.compactRow}>
+            {hasLiveDot && <StatusDot color="accent" />}
+            <AppText variant="secondary" color="textSecondary" style={layoutStyles.shrink}>
+              {subtitle}
+            </AppText>
+          </View>
+        )}
+      </View>
+      {trailing && <View style={styles.trailing}>{trailing}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 136, paddingLeft: spacing.xs },
+  trailing: { flexDirection: 'row', gap: spacing.sm },
+});

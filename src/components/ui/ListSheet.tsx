@@ -1,0 +1,71 @@
+import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '@/design-system/spacing';
+
+import { layoutStyles } from './layoutStyles';
+import { SheetFrame } from './SheetFrame';
+import { SheetHeader } from './SheetHeader';
+
+type ListProps<Item> = Pick<
+  FlashListProps<Item>,
+  'data' | 'renderItem' | 'keyExtractor' | 'getItemType' | 'ListEmptyComponent'
+>;
+
+interface ListSheetProps<Item> extends ListProps<Item> {
+  title: string;
+  subtitle?: string;
+  onClose: () => void;
+  /** Stays above the list. */
+  header?: ReactNode;
+  /** Stays below the list. */
+  footer?: ReactNode;
+}
+
+/** A tall bottom sheet around a virtualised list. It is open while mounted. */
+export function ListSheet<Item>({
+  title,
+  subtitle,
+  onClose,
+  header,
+  footer,
+  ...listProps
+}: ListSheetProps<Item>) {
+  const insets = useSafeAreaInsets();
+  return (
+    <SheetFrame isTall onClose={onClose}>
+      <View
+        role="dialog"
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        style={[layoutStyles.fill, { paddingBottom: insets.bottom + spacing.sm }]}
+      >
+        <View style={styles.fixedArea}>
+          <SheetHeader title={title} subtitle={subtitle} />
+          {header}
+        </View>
+        <SheetList {...listProps} />
+        {footer && <View style={styles.fixedArea}>{footer}</View>}
+      </View>
+    </SheetFrame>
+  );
+}
+
+// `useBottomSheetScrollableCreator` must be called below the modal, hence a second component.
+function SheetList<Item>(listProps: ListProps<Item>) {
+  return (
+    <FlashList
+      renderScrollComponent={useBottomSheetScrollableCreator()}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  fixedArea: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+});

@@ -1,0 +1,67 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useIsMounted } from '@/hooks/useIsMounted';
+
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+import { TextField, type TextFieldProps } from './TextField';
+
+export interface TextInputSheetProps {
+  title: string;
+  field: Omit<TextFieldProps, 'value' | 'onChangeText' | 'error'>;
+  initialValue: string;
+  /** Returns the message for invalid text, otherwise null. */
+  getError: (text: string) => string | null;
+  /** The sheet closes on success, and keeps the text on failure. */
+  onSubmit: (text: string) => Promise<{ isSuccess: boolean }>;
+  onClose: () => void;
+  /** Further actions, below Save. */
+  children?: ReactNode;
+}
+
+export function TextInputSheet({
+  title,
+  field,
+  initialValue,
+  getError,
+  onSubmit,
+  onClose,
+  children,
+}: TextInputSheetProps) {
+  const { t } = useTranslation();
+  const isMounted = useIsMounted();
+  const [editedText, setEditedText] = useState<string | null>(null);
+  const [isSaving, setIsSaving] = useState(false);
+  const text = editedText ?? initialValue;
+  const error = getError(text);
+
+  async function submitText() {
+    if (error !== null || isSaving) return;
+    setIsSaving(true);
+    const { isSuccess } = await onSubmit(text);
+    setIsSaving(false);
+    if (isSuccess && isMounted()) onClose();
+  }
+
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <TextField
+        autoFocus
+        enterKeyHint="done"
+        value={text}
+        error={editedText === null ? null : error}
+        onChangeText={setEditedText}
+        onSubmitEditing={submitText}
+        {...field}
+      />
+      <Button
+        label={t('common.save')}
+        isDisabled={error !== null}
+        isBusy={isSaving}
+        onPress={submitText}
+      />
+      {children}
+    </Sheet>
+  );
+}

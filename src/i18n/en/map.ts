@@ -1,0 +1,31 @@
+export const map = {
+  title: 'Your network',
+  onlineCount_zero: 'No devices online',
+  onlineCount_one: '{{count}} device online',
+  onlineCount_other: '{{count}} devices online',
+  lastOnlineCount_zero: 'No devices were online',
+  lastOnlineCount_one: '{{count}} device was online',
+  lastOnlineCount_other: '{{count}} devices were online',
+  internetOnline: 'Internet online',
+  internetDown: 'Internet is down',
+  connecting: 'Connecting',
+  notConnected: 'Not connected',
+  outage: {
+    title: 'Your Wi-Fi is on, but has no internet',
+    message:
+      'Check the cable from your gateway to the wall. If it lasts, contact your internet provider.',
+  },
+  installing: 'Setting up',
+  via: 'via {{name}}',
+  hiddenCount: '+{{count}}',
+  showAll: 'Show all',
+  showFewer: 'Show fewer',
+  showMore_one: 'Show {{count}} more device',
+  showMore_other: 'Show {{count}} more devices',
+  legend: 'Link colours: green is good, amber is fair, red is poor, blue is wired.',
+  addExtender: 'Add extender',
+  empty: {
+    title: 'Nothing is connected yet',
+    message: 'Join {{ssid}} on a phone, laptop or TV and it appears here.',
+  },
+} as const;

@@ -1,0 +1,61 @@
+export const network = {
+  download: 'Download',
+  upload: 'Upload',
+  rates: 'Download {{down}} Mbps, upload {{up}} Mbps',
+  trafficSummary: 'Traffic over the last 2 minutes. Highest download {{peak}} Mbps.',
+  thisPhone: 'This phone',
+  online: 'Online',
+  offline: 'Offline',
+  serialEnding: 'Serial ending {{suffix}}',
+  role: { gateway: 'Gateway', extender: 'Extender' },
+  block: { device_paused: 'Paused', profile_paused: 'Paused', schedule: 'Blocked' },
+  quality: {
+    good: 'Good',
+    fair: 'Fair',
+    poor: 'Poor',
+    wired: 'Wired',
+    unknown: 'Unknown',
+    offline: 'Offline',
+  },
+  signal: {
+    good: 'Good signal',
+    fair: 'Fair signal',
+    poor: 'Poor signal',
+    wired: 'Wired',
+    unknown: 'Signal unknown',
+    offline: 'Offline',
+  },
+  connection: {
+    lastUpdated: 'Last updated {{time}}',
+    enterAdminCode: 'Enter admin code',
+    message: {
+      connecting: 'Connecting to your gateway…',
+      unreachable: 'Join your home Wi-Fi to make changes.',
+      unauthorized: 'Your gateway no longer recognises this phone. It may have been reset.',
+      access_denied: 'Turn on Local Network for Trellis in Settings, so it can reach your gateway.',
+      limit_exceeded:
+        'Your gateway reports more devices, extenders or profiles than Trellis can show. Restart it, or ask your internet provider.',
+    },
+    errorTitle: "Can't reach your gateway",
+    errorMessage: 'Check that it is switched on and that this phone is on your home Wi-Fi.',
+    stillUnreachable: "Still can't reach your gateway. At home? Try turning off mobile data.",
+  },
+  pause: {
+    title: 'Pause {{name}}',
+    subtitle: 'Turns the internet off until the time you choose.',
+    untilMorning: 'Until morning',
+    untilResumed: 'Until I resume',
+    ownPhone: {
+      title: 'Pause this phone?',
+      message:
+        "The phone you're holding will lose the internet over Wi-Fi. You can still resume it here, on your home network.",
+      confirm: 'Pause anyway',
+    },
+  },
+  picker: {
+    search: 'Search name, make or address',
+    noResults: 'No devices match',
+    noResultsMessage: 'Check the spelling, or try part of the name.',
+    empty: 'No devices to choose from',
+  },
+} as const;

@@ -1,0 +1,1 @@
+export const speedTest = {} as const;
