@@ -1,11 +1,16 @@
 import { UTCDate } from '@date-fns/utc';
+import { addDays } from 'date-fns/addDays';
 import { addMinutes } from 'date-fns/addMinutes';
+import { setHours } from 'date-fns/setHours';
+import { startOfDay } from 'date-fns/startOfDay';
 import { subMinutes } from 'date-fns/subMinutes';
 
 import type { HomeTimeZone } from '@/api/gateway/generated/types';
 
 // A wall-clock date is a `UTCDate` whose fields read as the clock on the home's wall. date-fns
 // computes on it without consulting the phone's time zone. It is not an instant.
+
+const MORNING_HOUR = 7;
 
 export const UTC_TIME_ZONE: HomeTimeZone = {
   name: 'UTC',
@@ -37,4 +42,13 @@ export function convertToInstant(wallClock: UTCDate, timeZone: HomeTimeZone): Da
   if (instantAtCurrentOffset < transitionAt) return instantAtCurrentOffset;
   const instantAtNextOffset = subMinutes(wallClock.getTime(), nextTransition.utcOffsetMinutes);
   return instantAtNextOffset < transitionAt ? transitionAt : instantAtNextOffset;
+}
+
+/** The next 07:00 on the home's clock. */
+export function getNextMorning(now: Date, timeZone: HomeTimeZone): Date {
+  const wallClock = convertToWallClock(now, timeZone);
+  const midnight = startOfDay(wallClock);
+  const morning = setHours(midnight, MORNING_HOUR);
+  const nextMorning = morning > wallClock ? morning : addDays(morning, 1);
+  return convertToInstant(nextMorning, timeZone);
 }

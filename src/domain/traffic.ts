@@ -1,0 +1,46 @@
+import type { ClientDevice, GatewayInfo } from '@/api/gateway/generated/types';
+
+export const TRAFFIC_WINDOW_MS = 120_000;
+
+export interface TrafficRates {
+  downMbps: number;
+  upMbps: number;
+}
+
+export interface TrafficPoint extends TrafficRates {
+  timeMs: number;
+}
+
+/** The total traffic at one poll, and that of each device that had any. */
+export interface TrafficSample extends TrafficPoint {
+  ratesByMac: Record<string, TrafficRates>;
+}
+
+const NO_TRAFFIC: TrafficRates = { downMbps: 0, upMbps: 0 };
+
+/** Adds one poll to `history` and drops the samples outside `TRAFFIC_WINDOW_MS`. */
+export function appendTrafficSample(
+  history: TrafficSample[],
+  info: GatewayInfo,
+  devices: ClientDevice[],
+): TrafficSample[] {
+  const timeMs = Date.parse(info.currentTime);
+  const ratesByMac: TrafficSample['ratesByMac'] = {};
+  for (const { mac, downMbps, upMbps } of devices) {
+    if (downMbps || upMbps) ratesByMac[mac] = { downMbps: downMbps ?? 0, upMbps: upMbps ?? 0 };
+  }
+  return [
+    ...history.filter(
+      (sample) => sample.timeMs < timeMs && sample.timeMs >= timeMs - TRAFFIC_WINDOW_MS,
+    ),
+    { timeMs, downMbps: info.downMbps, upMbps: info.upMbps, ratesByMac },
+  ];
+}
+
+export function getTotalTrafficPoints(history: TrafficSample[]): TrafficPoint[] {
+  return history.map(({ timeMs, downMbps, upMbps }) => ({ timeMs, downMbps, upMbps }));
+}
+
+export function getDeviceTrafficPoints(history: TrafficSample[], mac: string): TrafficPoint[] {
+  return history.map(({ timeMs, ratesByMac }) => ({ timeMs, ...(ratesByMac[mac] ?? NO_TRAFFIC) }));
+}
