@@ -8,7 +8,7 @@ info:
 
     - Every response carries `Cache-Control: no-store`. No response is a redirect.
     - Every write is idempotent: the client chooses ids and sends absolute times, and an identical
-      replay succeeds. A read that begins after a write has returned sees that write.
+      replay succeeds, except that of an unpair, whose token is gone. A read that begins after a write has returned sees that write.
     - A response describes one gateway, so entities carry no `gatewayId`.
     - MAC addresses are 12 hex digits in any letter case, with or without separators.
     - Clients ignore unknown fields. The gateway stays within each `maxItems` by dropping the oldest

@@ -7,7 +7,8 @@ export type ApiErrorKind =
   | 'rate_limited'
   | 'invalid_request'
   | 'server_error'
-  | 'limit_exceeded';
+  | 'limit_exceeded'
+  | 'not_sent';
 
 /** An HTTP error response of the gateway or the backend. */
 export interface ErrorResponseDetails {
