@@ -1,0 +1,69 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Router from 'lucide-react-native/icons/router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View, type ViewProps } from 'react-native';
+
+import { MIN_TOUCH_SIZE, spacing } from '@/design-system/spacing';
+import { useColors } from '@/design-system/useColors';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useNetwork } from '@/hooks/useNetwork';
+import { selectIsLive } from '@/store/network/selectors';
+
+import { IconButton } from '../ui/IconButton';
+import { Notice } from '../ui/Notice';
+import { useConnectionProblem } from './useConnectionProblem';
+
+/** "Last updated hh:mm" above cached content. It renders nothing while the gateway is live. */
+export function ConnectionNotice({ style }: Pick<ViewProps, 'style'>) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { formatTimestamp } = useFormatters();
+  const problem = useConnectionProblem();
+  const updatedAtMs = useNetwork((state) => (selectIsLive(state) ? null : state.updatedAtMs));
+  const [isRetrying, setIsRetrying] = useState(false);
+
+  async function retryConnection() {
+    setIsRetrying(true);
+    await problem?.retryConnection();
+    setIsRetrying(false);
+  }
+
+  if (problem === null || updatedAtMs === null) return null;
+  const isConnecting = problem.status === 'connecting';
+  const retryControl =
+    isConnecting || isRetrying ? (
+      <ActivityIndicator aria-label={t('common.loading')} color={colors.textSecondary} />
+    ) : (
+      <IconButton
+        variant="plain"
+        icon={RefreshCw}
+        label={t('common.tryAgain')}
+        onPress={retryConnection}
+      />
+    );
+
+  return (
+    <View style={style}>
+      <Notice
+        icon={isConnecting ? Router : CloudOff}
+        color={isConnecting ? 'textSecondary' : 'warning'}
+        title={t('network.connection.lastUpdated', { time: formatTimestamp(updatedAtMs) })}
+        message={problem.message}
+        actions={problem.remedy ? [problem.remedy] : undefined}
+        trailing={!problem.remedy && <View style={styles.retry}>{retryControl}</View>}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  retry: {
+    alignSelf: 'center',
+    width: MIN_TOUCH_SIZE,
+    marginLeft: -spacing.lg,
+    marginRight: -spacing.md,
+    marginVertical: -spacing.xs,
+  },
+});

@@ -1,0 +1,99 @@
+import { addMinutes } from 'date-fns/addMinutes';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Pause } from '@/api/gateway/GatewayClient';
+import { getNextMorning } from '@/domain/homeTime';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useNetwork } from '@/hooks/useNetwork';
+import { useRuntime } from '@/hooks/useRuntime';
+import { formatDurationChoice } from '@/i18n/formatters';
+import { selectTimeZone } from '@/store/network/selectors';
+
+import { ConfirmationSheet } from '../ui/ConfirmationSheet';
+import { layoutStyles } from '../ui/layoutStyles';
+import { OptionButton } from '../ui/OptionButton';
+import { Sheet } from '../ui/Sheet';
+
+const PAUSE_DURATIONS_MINUTES = [30, 60, 120];
+
+interface PauseSheetProps {
+  /** The device or profile. */
+  name: string;
+  leading?: ReactNode;
+  hasMorningOption?: boolean;
+  /** Asks before pausing. */
+  includesOwnPhone: boolean;
+  onPause: (pause: Pause) => void;
+  onClose: () => void;
+}
+
+export function PauseSheet({
+  name,
+  leading,
+  hasMorningOption,
+  includesOwnPhone,
+  onPause,
+  onClose,
+}: PauseSheetProps) {
+  const { t } = useTranslation();
+  const { network } = useRuntime();
+  const { formatLabelledHomeTime } = useFormatters();
+  const now = useNetwork((state) => state.now);
+  const nextMorning = getNextMorning(now, useNetwork(selectTimeZone));
+  const [unconfirmedPause, setUnconfirmedPause] = useState<Pause | null>(null);
+  const formatEnd = (endsAt: Date) =>
+    t('format.until', { time: formatLabelledHomeTime(endsAt, now) });
+
+  function choosePauseEnd(endsAt: Date | null) {
+    const pause = { paused: true, pausedUntil: endsAt?.toISOString() ?? null };
+    if (includesOwnPhone) return setUnconfirmedPause(pause);
+    onClose();
+    onPause(pause);
+  }
+
+  if (unconfirmedPause) {
+    return (
+      <ConfirmationSheet
+        icon={Smartphone}
+        title={t('network.pause.ownPhone.title')}
+        message={t('network.pause.ownPhone.message')}
+        confirmLabel={t('network.pause.ownPhone.confirm')}
+        onConfirm={() => onPause(unconfirmedPause)}
+        onClose={onClose}
+      />
+    );
+  }
+  return (
+    <Sheet
+      title={t('network.pause.title', { name })}
+      subtitle={t('network.pause.subtitle')}
+      leading={leading}
+      onClose={onClose}
+    >
+      <View style={layoutStyles.compactStack}>
+        {PAUSE_DURATIONS_MINUTES.map((minutes) => (
+          <OptionButton
+            key={minutes}
+            label={formatDurationChoice(minutes)}
+            detail={formatEnd(addMinutes(now, minutes))}
+            onPress={() => choosePauseEnd(addMinutes(network.getNow(), minutes))}
+          />
+        ))}
+        {hasMorningOption && (
+          <OptionButton
+            label={t('network.pause.untilMorning')}
+            detail={formatEnd(nextMorning)}
+            onPress={() => choosePauseEnd(nextMorning)}
+          />
+        )}
+        <OptionButton
+          label={t('network.pause.untilResumed')}
+          onPress={() => choosePauseEnd(null)}
+        />
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,40 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useTranslation } from 'react-i18next';
+
+import { LargeHeader } from '@/components/ui/LargeHeader';
+import { Pill, type PillProps } from '@/components/ui/Pill';
+import { useNetwork } from '@/hooks/useNetwork';
+import type { NetworkState } from '@/store/network/NetworkStore';
+import { selectHasContent, selectIsLive, selectOnlineDeviceCount } from '@/store/network/selectors';
+
+const BADGES = {
+  internetOnline: { color: 'accent', hasDot: true },
+  internetDown: { color: 'danger', hasDot: true },
+  connecting: { hasDot: true },
+  notConnected: { icon: WifiOff },
+} satisfies Record<string, Omit<PillProps, 'label'>>;
+
+function selectBadge(state: NetworkState): keyof typeof BADGES {
+  if (state.connectionStatus === 'connecting') return 'connecting';
+  if (!selectIsLive(state)) return 'notConnected';
+  return state.info?.isInternetOnline ? 'internetOnline' : 'internetDown';
+}
+
+export function MapHeader() {
+  const { t } = useTranslation();
+  const { ssid, count, hasContent, isLive, badge } = useNetwork((state) => ({
+    ssid: state.info?.ssid,
+    count: selectOnlineDeviceCount(state),
+    hasContent: selectHasContent(state),
+    isLive: selectIsLive(state),
+    badge: selectBadge(state),
+  }));
+  const subtitle = t(isLive ? 'map.onlineCount' : 'map.lastOnlineCount', { count });
+  return (
+    <LargeHeader
+      title={ssid ?? t('map.title')}
+      subtitle={hasContent ? subtitle : undefined}
+      trailing={<Pill label={t(`map.${badge}`)} {...BADGES[badge]} />}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export function WifiSettingsScreen() {
+  return null;
+}
