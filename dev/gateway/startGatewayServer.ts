@@ -58,7 +58,7 @@ function createApp(gateway: FakeGateway, allowedOrigins: string[]) {
   return app;
 }
 
-function getPort(server: Server): number {
+export function getPort(server: Server): number {
   const address = server.address();
   if (address === null || typeof address === 'string')
     throw new Error('server is not listening on a TCP port');

@@ -1,0 +1,3 @@
+import { exitUnlessServerPackagesExist } from './accountServer';
+
+exitUnlessServerPackagesExist();

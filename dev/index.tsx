@@ -1,0 +1,19 @@
+import { registerRootComponent } from 'expo';
+
+import { App } from '@/App';
+
+import { createPreviewServices } from './fakes/createPreviewServices';
+import { readPreviewSettings } from './fakes/previewSettings';
+import {
+  addFocusedInputGetter,
+  preventScrollOnFocus,
+  simulateFontScale,
+} from './fakes/reactNativeWebPatches';
+
+addFocusedInputGetter();
+preventScrollOnFocus();
+simulateFontScale(readPreviewSettings().fontScale);
+
+const services = createPreviewServices();
+
+registerRootComponent(() => <App services={services} />);
