@@ -1,1 +1,3 @@
-export const priority = {} as const;
+export const priority = {
+  limitReached: 'Remove a priority device first',
+} as const;
