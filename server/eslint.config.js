@@ -1,6 +1,9 @@
+import { createRequire } from 'node:module';
 import js from '@eslint/js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import tseslint from 'typescript-eslint';
+
+const { devDependencies } = createRequire(import.meta.url)('./package.json');
 
 export default defineConfig(
   globalIgnores(['dist']),
@@ -17,6 +20,11 @@ export default defineConfig(
       '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
       '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
     },
+  },
+  {
+    // The compiled build runs with production dependencies alone.
+    files: ['src/**/*.ts'],
+    rules: { 'no-restricted-imports': ['error', { patterns: Object.keys(devDependencies) }] },
   },
   {
     files: ['public/**/*.js'],

@@ -3,14 +3,35 @@ import { drizzle } from 'drizzle-orm/mysql2';
 import { migrate } from 'drizzle-orm/mysql2/migrator';
 import { createConnection, type Connection, type RowDataPacket } from 'mysql2/promise';
 import { SetupError } from '../errors.js';
-import { getDatabaseName } from './database.js';
+import { getConnectionOptions, getDatabaseName } from './database.js';
 import { getErrorCode } from './errors.js';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../drizzle', import.meta.url));
 const LOCK_TIMEOUT_SECONDS = 120;
+const TLS_ERROR_CODES = ['HANDSHAKE_SSL_ERROR', 'PUBLIC_KEY_RETRIEVAL_NOT_ALLOWED'];
 
 function isAccessDenied(error: unknown): boolean {
   return getErrorCode(error)?.includes('ACCESS_DENIED') ?? false;
+}
+
+function describeConnectionFailure({ host, username }: URL, error: unknown): string {
+  const errorCode = getErrorCode(error) ?? String(error);
+  if (isAccessDenied(error)) {
+    return (
+      `MySQL at ${host} refused the login of user "${username}". ` +
+      'Set DATABASE_URL to mysql://user:password@host:port/database with a valid login.'
+    );
+  }
+  if (TLS_ERROR_CODES.includes(errorCode)) {
+    return (
+      `Cannot log in to MySQL at ${host} securely (${errorCode}). End DATABASE_URL with ` +
+      '?ssl={"verifyIdentity":true} and set NODE_EXTRA_CA_CERTS to the CA certificate file.'
+    );
+  }
+  return (
+    `Cannot reach MySQL at ${host} (${errorCode}). ` +
+    'Start MySQL, or set DATABASE_URL to the address of a running server.'
+  );
 }
 
 /** Connects without selecting the database, which may not exist yet. */
@@ -18,18 +39,9 @@ export async function connectToMysqlServer(databaseUrl: string): Promise<Connect
   const serverUrl = new URL(databaseUrl);
   serverUrl.pathname = '';
   try {
-    return await createConnection(serverUrl.href);
+    return await createConnection(getConnectionOptions(serverUrl.href));
   } catch (error) {
-    if (isAccessDenied(error)) {
-      throw new SetupError(
-        `MySQL at ${serverUrl.host} refused the login of user "${serverUrl.username}". ` +
-          'Set DATABASE_URL to mysql://user:password@host:port/database with a valid login.',
-      );
-    }
-    throw new SetupError(
-      `Cannot reach MySQL at ${serverUrl.host} (${getErrorCode(error) ?? String(error)}). ` +
-        'Start MySQL, or set DATABASE_URL to the address of a running server.',
-    );
+    throw new SetupError(describeConnectionFailure(serverUrl, error));
   }
 }
 
