@@ -1,1 +1,3 @@
-export const guest = {} as const;
+export const guest = {
+  timeLeft: '{{duration}} left',
+} as const;

@@ -1,1 +1,22 @@
-export const more = {} as const;
+export const more = {
+  network: {
+    title: 'Network',
+    wifi: 'Wi-Fi settings',
+    guest: 'Guest access',
+    guestOff: 'Off',
+    guestOn: 'On',
+    speedTest: 'Speed test',
+    speedTestNever: 'Not tested yet',
+    speedTestRunning: 'Testing now',
+    usage: 'Usage',
+    weekUsage: '{{amount}} in the last 7 days',
+    priority: 'Priority devices',
+    priorityCount_zero: 'None chosen',
+    priorityCount_one: '{{count}} of {{maxCount}}',
+    priorityCount_other: '{{count}} of {{maxCount}}',
+    addExtender: 'Add extender',
+    extenderCount_zero: 'No extenders yet',
+    extenderCount_one: '{{count}} extender set up',
+    extenderCount_other: '{{count}} extenders set up',
+  },
+} as const;

@@ -1,0 +1,62 @@
+import { t } from 'i18next';
+
+import { LIST_LIMITS } from '@/domain/limits';
+import { sumUsage } from '@/domain/usage';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useNetwork } from '@/hooks/useNetwork';
+import { joinDetails, type Formatters } from '@/i18n/formatters';
+import type { NetworkState } from '@/store/network/NetworkStore';
+import { selectDevices, selectHasContent, selectIsLive } from '@/store/network/selectors';
+
+import { selectGuestTimeLeft, selectIsGuestOn } from '../guest/guestSelectors';
+
+/** The current value of each entry in the Network section. Undefined until it has loaded. */
+export function useEntryValues() {
+  const formatters = useFormatters();
+  return useNetwork((state) => ({
+    wifi: state.info?.ssid,
+    guest: describeGuestNetwork(state),
+    speedTest: describeLatestSpeedTest(state, formatters),
+    usage: describeWeekUsage(state, formatters),
+    priority: describePriorityDevices(state),
+    addExtender: describeExtenders(state),
+  }));
+}
+
+function describeGuestNetwork(state: NetworkState) {
+  if (state.guest === null) return undefined;
+  return selectIsGuestOn(state)
+    ? joinDetails(t('more.network.guestOn'), selectGuestTimeLeft(state))
+    : t('more.network.guestOff');
+}
+
+function describeLatestSpeedTest(state: NetworkState, { formatRate, formatDay }: Formatters) {
+  if (state.speedTests === null) return undefined;
+  if (selectIsLive(state) && state.speedTests.some(({ status }) => status === 'running')) {
+    return t('more.network.speedTestRunning');
+  }
+  const latestResult = state.speedTests.find(({ status }) => status === 'done');
+  if (!latestResult) return t('more.network.speedTestNever');
+  const rate = t('format.rate', { rate: formatRate(latestResult.downMbps) });
+  return joinDetails(rate, formatDay(latestResult.startedAt));
+}
+
+function describeWeekUsage({ usageByPeriod }: NetworkState, { formatBytes }: Formatters) {
+  if (!usageByPeriod.week) return undefined;
+  const { totalBytes } = sumUsage(usageByPeriod.week.samples);
+  return t('more.network.weekUsage', { amount: formatBytes(totalBytes) });
+}
+
+function describePriorityDevices(state: NetworkState) {
+  if (!selectHasContent(state)) return undefined;
+  const count = selectDevices(state).filter((device) => device.priorityRank !== null).length;
+  return t('more.network.priorityCount', { count, maxCount: LIST_LIMITS.priorityDevices });
+}
+
+function describeExtenders(state: NetworkState) {
+  if (!selectHasContent(state)) return undefined;
+  const extenders = state.nodes.filter(
+    (node) => node.role === 'extender' && node.state !== 'installing',
+  );
+  return t('more.network.extenderCount', { count: extenders.length });
+}
