@@ -2,9 +2,10 @@ import type { UsageSample } from '@/api/gateway/generated/types';
 
 import { formatDecimal } from './numberFormat';
 
-const BYTES_PER_MB = 1_000_000;
+export const BYTES_PER_MB = 1_000_000;
 const MB_PER_GB = 1_000;
 const SMALLEST_DISPLAYED_MB = 0.1;
+const LAST_HOUR = 23;
 
 type ByteCounts = Pick<UsageSample, 'bytesDown' | 'bytesUp'>;
 
@@ -19,8 +20,27 @@ export function formatBytes(byteCount: number, locale: string): string {
     : `${formatDecimal(megabytes, 0, locale)} MB`;
 }
 
+/** As `formatBytes`, but "20 GB" for a whole number of gigabytes. */
+export function formatByteTick(byteCount: number, locale: string): string {
+  const gigabytes = byteCount / BYTES_PER_MB / MB_PER_GB;
+  return Number.isInteger(gigabytes)
+    ? `${formatDecimal(gigabytes, 0, locale)} GB`
+    : formatBytes(byteCount, locale);
+}
+
 export function sumUsage(samples: ByteCounts[]): ByteCounts & { totalBytes: number } {
   const bytesDown = samples.reduce((sum, sample) => sum + sample.bytesDown, 0);
   const bytesUp = samples.reduce((sum, sample) => sum + sample.bytesUp, 0);
   return { bytesDown, bytesUp, totalBytes: bytesDown + bytesUp };
+}
+
+/** The hour of each sample, then the rest of the day. Daylight saving makes it 23 or 25 hours. */
+export function listChartHours(samples: Pick<UsageSample, 'localHour'>[]): number[] {
+  const sampledHours = samples.flatMap(({ localHour }) => localHour ?? []);
+  const latestHour = sampledHours.at(-1) ?? -1;
+  const remainingHours = Array.from(
+    { length: LAST_HOUR - latestHour },
+    (_, index) => latestHour + 1 + index,
+  );
+  return [...sampledHours, ...remainingHours];
 }
