@@ -24,11 +24,15 @@ export interface AccessState {
   scheduleWindow: ScheduleWindow | null;
 }
 
-interface AccessQuery {
+export interface AccessQuery {
   device: PauseRule;
   profile: ProfileRules | null | undefined;
   now: Date;
   timeZone: HomeTimeZone;
+}
+
+export interface ProfileAccessQuery extends Omit<AccessQuery, 'device'> {
+  profile: ProfileRules;
 }
 
 interface BlockInterval extends TimeInterval {
