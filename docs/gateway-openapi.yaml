@@ -177,7 +177,8 @@ paths:
       summary: Restart a node
       description: >-
         The response is sent first. An extender is then `offline`, and a gateway unreachable,
-        until it returns with a later `bootedAt`. A request during a restart has no effect.
+        until it returns with a later `bootedAt`. A request during a restart has no effect. A
+        disconnected extender gets 409 `extender_not_connected`.
       responses:
         '204': { description: Done. }
         '401': { $ref: '#/components/responses/Unauthorized' }
@@ -305,7 +306,7 @@ paths:
         The device takes the name, profile, pause, priority rank, `firstSeen` and history of
         `previousMac`, which is then deleted. Where the earlier record has no name, profile, pause
         or rank, the device keeps its own. An unknown `previousMac` succeeds and changes nothing.
-        An online one gets 409 `device_online`.
+        An online one gets 409 `device_online`, and the device's own address gets 400.
       requestBody:
         required: true
         content:

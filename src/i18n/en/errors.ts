@@ -1,7 +1,7 @@
 export const errors = {
   backendFailed: 'Something went wrong on our side. Try again in a moment.',
   backendRateLimited: "You've tried that several times. Try again later.",
-  backendTimeout: 'Trellis took too long to answer. Try again in a moment.',
+  backendTimeout: 'Your Trellis account took too long to answer. Your Wi-Fi is not affected.',
   backendUnreachable: "Can't reach Trellis. Check your internet connection.",
   browserFailed: "Couldn't open the sign-in page. Try again.",
   sessionExpired: "You've been signed out. Sign in again to continue.",

@@ -7,7 +7,10 @@ import type { Runtime } from '../runtime';
 import { showErrorToast } from '../overlay';
 import { ACCOUNT_DOCUMENT } from './sessionState';
 
-/** Calls the backend with the session token. A 401 ends the session; every error is rethrown. */
+/**
+ * Calls the backend with the session token. A timeout shows a toast, a 401 also ends the session,
+ * and every error is rethrown.
+ */
 export async function callBackend<Result>(
   runtime: Runtime,
   sendRequest: (backend: BackendClient, sessionToken: string) => Promise<Result>,
@@ -19,8 +22,9 @@ export async function callBackend<Result>(
   } catch (error) {
     runtime.errorLog.recordError('backend', error);
     const isCurrentSession = runtime.session.getState().sessionToken === sessionToken;
+    if (isCurrentSession && hasErrorKind(error, 'timeout')) showBackendErrorToast(runtime, error);
     if (isCurrentSession && hasErrorKind(error, 'unauthorized')) {
-      showErrorToast(runtime, t('errors.sessionExpired'));
+      showBackendErrorToast(runtime, error);
       await clearSession(runtime);
     }
     throw error;
