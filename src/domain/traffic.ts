@@ -44,3 +44,28 @@ export function getTotalTrafficPoints(history: TrafficSample[]): TrafficPoint[] 
 export function getDeviceTrafficPoints(history: TrafficSample[], mac: string): TrafficPoint[] {
   return history.map(({ timeMs, ratesByMac }) => ({ timeMs, ...(ratesByMac[mac] ?? NO_TRAFFIC) }));
 }
+
+/** The highest rate of each direction. */
+export function getPeakRates(points: TrafficRates[]): TrafficRates {
+  return {
+    downMbps: Math.max(0, ...points.map((point) => point.downMbps)),
+    upMbps: Math.max(0, ...points.map((point) => point.upMbps)),
+  };
+}
+
+/** The time from the first point to the last. */
+export function getObservedDurationMs(points: TrafficPoint[]): number {
+  return (points.at(-1)?.timeMs ?? 0) - (points[0]?.timeMs ?? 0);
+}
+
+/** The device's part of all devices' traffic in the latest sample, as a whole percentage. */
+export function getTrafficSharePercent(history: TrafficSample[], mac: string): number {
+  const ratesByMac = history.at(-1)?.ratesByMac ?? {};
+  const totalMbps = sumRates(Object.values(ratesByMac));
+  if (totalMbps === 0) return 0;
+  return Math.round((100 * sumRates([ratesByMac[mac] ?? NO_TRAFFIC])) / totalMbps);
+}
+
+function sumRates(rates: TrafficRates[]): number {
+  return rates.reduce((sum, { downMbps, upMbps }) => sum + downMbps + upMbps, 0);
+}

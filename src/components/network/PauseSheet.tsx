@@ -19,6 +19,9 @@ import { Sheet } from '../ui/Sheet';
 
 const PAUSE_DURATIONS_MINUTES = [30, 60, 120];
 
+/** A duration in minutes, an instant, or null to pause until resumed. */
+type PauseEnd = number | Date | null;
+
 interface PauseSheetProps {
   /** The device or profile. */
   name: string;
@@ -43,25 +46,29 @@ export function PauseSheet({
   const { formatLabelledHomeTime } = useFormatters();
   const now = useNetwork((state) => state.now);
   const nextMorning = getNextMorning(now, useNetwork(selectTimeZone));
-  const [unconfirmedPause, setUnconfirmedPause] = useState<Pause | null>(null);
+  const [unconfirmedChoice, setUnconfirmedChoice] = useState<{ end: PauseEnd } | null>(null);
   const formatEnd = (endsAt: Date) =>
     t('format.until', { time: formatLabelledHomeTime(endsAt, now) });
 
-  function choosePauseEnd(endsAt: Date | null) {
-    const pause = { paused: true, pausedUntil: endsAt?.toISOString() ?? null };
-    if (includesOwnPhone) return setUnconfirmedPause(pause);
-    onClose();
-    onPause(pause);
+  function startPause(end: PauseEnd) {
+    const endsAt = typeof end === 'number' ? addMinutes(network.getNow(), end) : end;
+    onPause({ paused: true, pausedUntil: endsAt?.toISOString() ?? null });
   }
 
-  if (unconfirmedPause) {
+  function choosePauseEnd(end: PauseEnd) {
+    if (includesOwnPhone) return setUnconfirmedChoice({ end });
+    onClose();
+    startPause(end);
+  }
+
+  if (unconfirmedChoice) {
     return (
       <ConfirmationSheet
         icon={Smartphone}
         title={t('network.pause.ownPhone.title')}
         message={t('network.pause.ownPhone.message')}
         confirmLabel={t('network.pause.ownPhone.confirm')}
-        onConfirm={() => onPause(unconfirmedPause)}
+        onConfirm={() => startPause(unconfirmedChoice.end)}
         onClose={onClose}
       />
     );
@@ -79,7 +86,7 @@ export function PauseSheet({
             key={minutes}
             label={formatDurationChoice(minutes)}
             detail={formatEnd(addMinutes(now, minutes))}
-            onPress={() => choosePauseEnd(addMinutes(network.getNow(), minutes))}
+            onPress={() => choosePauseEnd(minutes)}
           />
         ))}
         {hasMorningOption && (

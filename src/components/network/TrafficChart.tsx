@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { useColors } from '@/design-system/useColors';
-import type { TrafficPoint, TrafficRates } from '@/domain/traffic';
+import { getPeakRates, type TrafficPoint, type TrafficRates } from '@/domain/traffic';
 import { useFormatters } from '@/hooks/useFormatters';
 
 const DOT_RADIUS = 3.5;
@@ -29,8 +29,8 @@ export function TrafficChart({ points, height }: TrafficChartProps) {
 
   const firstPoint = points[0];
   const lastPoint = points.at(-1);
-  const peakDownMbps = Math.max(0, ...points.map((point) => point.downMbps));
-  const scaleMbps = Math.max(MIN_SCALE_MBPS, peakDownMbps, ...points.map((point) => point.upMbps));
+  const peakRates = getPeakRates(points);
+  const scaleMbps = Math.max(MIN_SCALE_MBPS, peakRates.downMbps, peakRates.upMbps);
   const endX = width - DOT_RADIUS;
   const getY = (rateMbps: number) =>
     DOT_RADIUS + (1 - rateMbps / scaleMbps) * (height - 2 * DOT_RADIUS);
@@ -51,7 +51,7 @@ export function TrafficChart({ points, height }: TrafficChartProps) {
     <View
       accessible
       accessibilityRole="image"
-      aria-label={t('network.trafficSummary', { peak: formatRate(peakDownMbps) })}
+      aria-label={t('network.trafficSummary', { peak: formatRate(peakRates.downMbps) })}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       style={{ height }}
     >

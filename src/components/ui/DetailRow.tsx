@@ -11,7 +11,7 @@ import { Icon } from './Icon';
 import { layoutStyles } from './layoutStyles';
 import { Touchable } from './Touchable';
 
-interface DetailRowProps {
+export interface DetailRowProps {
   label: string;
   value: string;
   valueColor?: ColorName;

@@ -37,6 +37,8 @@ export function TextInputSheet({
   const error = getError(text);
 
   async function submitText() {
+    // Reveals the error of unedited text, and keeps the text if `initialValue` changes meanwhile.
+    setEditedText(text);
     if (error !== null || isSaving) return;
     setIsSaving(true);
     const { isSuccess } = await onSubmit(text);
@@ -49,6 +51,7 @@ export function TextInputSheet({
       <TextField
         autoFocus
         enterKeyHint="done"
+        submitBehavior="submit"
         value={text}
         error={editedText === null ? null : error}
         onChangeText={setEditedText}

@@ -1,8 +1,10 @@
 import type { Pause } from '@/api/gateway/GatewayClient';
+import { mergeDeviceRecords } from '@/domain/deviceMerge';
 
 import { runOptimisticWrite } from '../network/optimisticWrite';
-import { applyAffectedRecords, patchDevice } from '../network/snapshot';
+import { applyAffectedRecords, patchDevice, type NetworkSnapshot } from '../network/snapshot';
 import type { Runtime } from '../runtime';
+import { applyPriorityOrder, selectPriorityMacs } from './priorityActions';
 
 /** A null `customName` returns the device to its automatic name. */
 export function renameDevice(runtime: Runtime, mac: string, customName: string | null) {
@@ -28,4 +30,37 @@ export function assignDevice(runtime: Runtime, mac: string, profileId: string | 
     sendRequest: (gateway) => gateway.assignDevice(mac, profileId),
     applyResponse: applyAffectedRecords,
   });
+}
+
+/** The gateway refuses this for an online device. */
+export function deleteDevice(runtime: Runtime, mac: string) {
+  return runOptimisticWrite(runtime, {
+    applyChange: (snapshot) => omitDevice(snapshot, mac),
+    sendRequest: (gateway) => gateway.deleteDevice(mac),
+    applyResponse: applyAffectedRecords,
+  });
+}
+
+/** Moves the settings and history of `previousMac` to `mac`, and deletes `previousMac`. */
+export function mergeDevices(runtime: Runtime, mac: string, previousMac: string) {
+  return runOptimisticWrite(runtime, {
+    applyChange: (snapshot) => applyMerge(snapshot, mac, previousMac),
+    sendRequest: (gateway) => gateway.mergeDevices(mac, previousMac),
+    applyResponse: applyAffectedRecords,
+  });
+}
+
+function applyMerge(snapshot: NetworkSnapshot, mac: string, previousMac: string): NetworkSnapshot {
+  const device = snapshot.devicesByMac[mac];
+  const previous = snapshot.devicesByMac[previousMac];
+  if (!device || !previous) return snapshot;
+  return omitDevice(patchDevice(snapshot, mac, mergeDeviceRecords(device, previous)), previousMac);
+}
+
+/** Deletes the record and compacts the remaining priority ranks. */
+function omitDevice(snapshot: NetworkSnapshot, mac: string): NetworkSnapshot {
+  const devicesByMac = { ...snapshot.devicesByMac };
+  delete devicesByMac[mac];
+  const remaining = { ...snapshot, devicesByMac };
+  return applyPriorityOrder(remaining, selectPriorityMacs(remaining));
 }
