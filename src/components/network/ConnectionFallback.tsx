@@ -1,4 +1,5 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,6 +16,16 @@ export function ConnectionFallback({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   const problem = useConnectionProblem();
   if (problem === null || problem.status === 'connecting') return <Skeleton>{children}</Skeleton>;
+  if (problem.status === 'restarting') {
+    return (
+      <EmptyState
+        icon={RotateCw}
+        color="info"
+        title={t('network.connection.restartingTitle')}
+        message={problem.message}
+      />
+    );
+  }
 
   const action = problem.remedy ?? {
     label: t('common.tryAgain'),

@@ -1,5 +1,6 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Router from 'lucide-react-native/icons/router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,7 @@ import { MIN_TOUCH_SIZE, spacing } from '@/design-system/spacing';
 import { useColors } from '@/design-system/useColors';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNetwork } from '@/hooks/useNetwork';
+import type { ConnectionStatus } from '@/store/network/NetworkStore';
 import { selectIsLive } from '@/store/network/selectors';
 
 import { IconButton } from '../ui/IconButton';
@@ -32,8 +34,12 @@ export function ConnectionNotice({ style }: Pick<ViewProps, 'style'>) {
 
   if (problem === null || updatedAtMs === null) return null;
   const isConnecting = problem.status === 'connecting';
+  const isRestarting = problem.status === 'restarting';
+  const title = isRestarting
+    ? t('network.connection.restartingTitle')
+    : t('network.connection.lastUpdated', { time: formatTimestamp(updatedAtMs) });
   const retryControl =
-    isConnecting || isRetrying ? (
+    isConnecting || isRestarting || isRetrying ? (
       <ActivityIndicator aria-label={t('common.loading')} color={colors.textSecondary} />
     ) : (
       <IconButton
@@ -47,15 +53,20 @@ export function ConnectionNotice({ style }: Pick<ViewProps, 'style'>) {
   return (
     <View style={style}>
       <Notice
-        icon={isConnecting ? Router : CloudOff}
-        color={isConnecting ? 'textSecondary' : 'warning'}
-        title={t('network.connection.lastUpdated', { time: formatTimestamp(updatedAtMs) })}
+        {...getStatusIcon(problem.status)}
+        title={title}
         message={problem.message}
         actions={problem.remedy ? [problem.remedy] : undefined}
         trailing={!problem.remedy && <View style={styles.retry}>{retryControl}</View>}
       />
     </View>
   );
+}
+
+function getStatusIcon(status: ConnectionStatus) {
+  if (status === 'connecting') return { icon: Router, color: 'textSecondary' } as const;
+  if (status === 'restarting') return { icon: RotateCw, color: 'info' } as const;
+  return { icon: CloudOff, color: 'warning' } as const;
 }
 
 const styles = StyleSheet.create({

@@ -24,6 +24,7 @@ export function useConnectionProblem() {
   if (status === 'online') return null;
   const remedies = {
     connecting: null,
+    restarting: null,
     unreachable: null,
     limit_exceeded: null,
     unauthorized: {

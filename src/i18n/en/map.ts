@@ -9,13 +9,13 @@ export const map = {
   internetOnline: 'Internet online',
   internetDown: 'Internet is down',
   connecting: 'Connecting',
+  restarting: 'Restarting',
   notConnected: 'Not connected',
   outage: {
     title: 'Your Wi-Fi is on, but has no internet',
     message:
       'Check the cable from your gateway to the wall. If it lasts, contact your internet provider.',
   },
-  installing: 'Setting up',
   via: 'via {{name}}',
   hiddenCount: '+{{count}}',
   showAll: 'Show all',

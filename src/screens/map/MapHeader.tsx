@@ -1,3 +1,4 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 
@@ -11,11 +12,13 @@ const BADGES = {
   internetOnline: { color: 'accent', hasDot: true },
   internetDown: { color: 'danger', hasDot: true },
   connecting: { hasDot: true },
+  restarting: { color: 'info', icon: RotateCw },
   notConnected: { icon: WifiOff },
 } satisfies Record<string, Omit<PillProps, 'label'>>;
 
 function selectBadge(state: NetworkState): keyof typeof BADGES {
   if (state.connectionStatus === 'connecting') return 'connecting';
+  if (state.connectionStatus === 'restarting') return 'restarting';
   if (!selectIsLive(state)) return 'notConnected';
   return state.info?.isInternetOnline ? 'internetOnline' : 'internetDown';
 }

@@ -15,6 +15,7 @@ import { LIMITED_FONT_SCALE } from '@/design-system/typography';
 import { MAX_INDENTED_DEPTH, NODE_SIZE, type NodeRow } from '@/domain/map/mapLayout';
 import { useNetwork } from '@/hooks/useNetwork';
 import { joinDetails } from '@/i18n/formatters';
+import { selectIsRestarting } from '@/store/network/nodeRestarts';
 import { selectNode } from '@/store/network/selectors';
 
 export function NodeButton({ row, isLive }: { row: NodeRow; isLive: boolean }) {
@@ -29,16 +30,20 @@ export function NodeButton({ row, isLive }: { row: NodeRow; isLive: boolean }) {
   const parentName = useNetwork((state) =>
     depth > MAX_INDENTED_DEPTH ? selectNode(state, parentId)?.name : undefined,
   );
+  const isRestarting = useNetwork((state) => selectIsRestarting(state, nodeId));
   if (!node) return null;
 
   const isGateway = node.role === 'gateway';
   const extenderStatus =
-    node.state === 'installing' ? t('map.installing') : t(`network.quality.${linkQuality}`);
-  const status = isGateway ? t('network.role.gateway') : extenderStatus;
+    node.state === 'installing' ? t('network.installing') : t(`network.quality.${linkQuality}`);
+  const idleStatus = isGateway ? t('network.role.gateway') : extenderStatus;
+  const status = isRestarting ? t('network.restarting') : idleStatus;
   const detail = parentName
     ? t('map.via', { name: parentName })
     : t('format.deviceCount', { count: clientCount });
-  const ringColor = isGateway ? 'accent' : LINK_GRAPHIC_COLORS[linkQuality];
+  const liveRingColor = isGateway ? 'accent' : LINK_GRAPHIC_COLORS[linkQuality];
+  const ringColor = isLive ? liveRingColor : 'textSecondary';
+  const statusColor = isLive ? LINK_TEXT_COLORS[linkQuality] : 'textSecondary';
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: LIMITED_FONT_SCALE };
 
   return (
@@ -55,7 +60,7 @@ export function NodeButton({ row, isLive }: { row: NodeRow; isLive: boolean }) {
         hasHalo
         icon={NODE_ICONS[node.role]}
         size={NODE_SIZE}
-        ringColor={isLive ? ringColor : 'textSecondary'}
+        ringColor={isRestarting ? 'info' : ringColor}
         iconColor={node.state === 'offline' ? 'textSecondary' : 'text'}
       />
       <View style={styles.labels}>
@@ -63,13 +68,13 @@ export function NodeButton({ row, isLive }: { row: NodeRow; isLive: boolean }) {
           {node.name}
         </AppText>
         <AppText variant="secondary" color="textSecondary" {...textProps}>
-          {isGateway ? (
+          {isGateway && !isRestarting ? (
             joinDetails(status, detail)
           ) : (
             <>
               <AppText
                 variant="label"
-                color={isLive ? LINK_TEXT_COLORS[linkQuality] : 'textSecondary'}
+                color={isRestarting ? 'info' : statusColor}
                 maxFontSizeMultiplier={LIMITED_FONT_SCALE}
               >
                 {status}

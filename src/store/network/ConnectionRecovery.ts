@@ -41,6 +41,7 @@ async function recoverConnection(runtime: Runtime): Promise<void> {
       services.lifecycle.isInForeground() &&
       state.pairingId === pairingId &&
       state.connectionStatus !== 'online' &&
+      state.connectionStatus !== 'restarting' &&
       state.connectionStatus !== 'unauthorized'
     );
   }

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { NodeRestart } from '@/domain/nodeRestart';
 import type { TrafficSample } from '@/domain/traffic';
 import type { Services } from '@/platform/Services';
 
@@ -12,6 +13,8 @@ export type ConnectionStatus =
   | 'connecting'
   | 'online'
   | 'unreachable'
+  /** The gateway is expected not to answer, because this phone has restarted it. */
+  | 'restarting'
   /** The paired gateway has revoked the admin token. */
   | 'unauthorized'
   /** The phone's settings deny local network access. */
@@ -34,6 +37,8 @@ export interface NetworkState extends NetworkSnapshot {
   /** The gateway's time at the last update of this state. */
   now: Date;
   trafficHistory: TrafficSample[];
+  /** The restarts that this phone has requested, until their nodes are online again. */
+  restarts: NodeRestart[];
 }
 
 type StateUpdate = Partial<Omit<NetworkState, keyof NetworkSnapshot | 'now'>>;
@@ -92,6 +97,7 @@ export class NetworkStore {
       clockOffsetMs: 0,
       now: new Date(this.clock.getTimeMs()),
       trafficHistory: [],
+      restarts: [],
     };
   }
 }

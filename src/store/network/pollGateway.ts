@@ -1,24 +1,30 @@
 import { hasErrorKind } from '@/api/ApiError';
+import { isGatewayRestarting, type NodeRestart } from '@/domain/nodeRestart';
 import { appendTrafficSample } from '@/domain/traffic';
 import type { Services } from '@/platform/Services';
 
 import type { Runtime } from '../runtime';
 import type { ConnectionStatus, NetworkStore } from './NetworkStore';
+import { resolveRestarts } from './nodeRestarts';
 import type { PolledResource } from './Poller';
 import { indexDevices, reuseEqualRecords, reuseIfEqual } from './snapshot';
 
 type PollResult = Awaited<ReturnType<typeof readResources>>;
 
-/** Runs one poll and stores its result. Resolves with whether the gateway answered. */
+/** Runs one poll and stores its result. Resolves with false after an unexpected failure. */
 export async function pollGateway(runtime: Runtime, resources: PolledResource[]): Promise<boolean> {
   const { network } = runtime;
-  const { pairingId, finishedWriteCount } = network.getState();
+  const { pairingId, finishedWriteCount, restarts } = network.getState();
+  const startedAtMs = runtime.services.clock.getTimeMs();
+  // Only the node list shows the end of a restart, whichever screen is open.
+  const requiredResources: PolledResource[] = restarts.length > 0 ? ['nodes'] : [];
   try {
-    const result = await readResources(runtime.services, resources);
+    const result = await readResources(runtime.services, [...resources, ...requiredResources]);
     if (network.getState().pairingId !== pairingId) return true;
 
     if (network.getState().finishedWriteCount === finishedWriteCount) {
-      storePollResult(network, result);
+      const remainingRestarts = resolveRestarts(runtime, { nodes: result.nodes, startedAtMs });
+      storePollResult(network, result, remainingRestarts);
       void runtime.cache.saveIfDue();
     } else {
       // The result may predate a write that finished meanwhile.
@@ -26,8 +32,9 @@ export async function pollGateway(runtime: Runtime, resources: PolledResource[])
     }
     return true;
   } catch (error) {
-    if (network.getState().pairingId === pairingId) handlePollError(runtime, error);
-    return false;
+    if (network.getState().pairingId === pairingId) handlePollError(runtime, error, startedAtMs);
+    // A backoff would delay noticing that the gateway is back.
+    return network.getState().connectionStatus === 'restarting';
   }
 }
 
@@ -46,12 +53,14 @@ async function readResources({ gateway, clock }: Services, resources: PolledReso
   return { ...timedInfo, nodes, devices, profiles, guest, speedTests };
 }
 
-function storePollResult(network: NetworkStore, result: PollResult): void {
+function storePollResult(network: NetworkStore, result: PollResult, restarts: NodeRestart[]): void {
   const { info, receivedAtMs, nodes, devices, profiles, guest, speedTests } = result;
   const { confirmed, trafficHistory } = network.getState();
   const gatewayTimeMs = Date.parse(info.currentTime);
   network.updateState({
-    connectionStatus: 'online',
+    restarts,
+    // A gateway can answer for a moment after it has accepted a restart.
+    connectionStatus: isGatewayRestarting(restarts) ? 'restarting' : 'online',
     clockOffsetMs: gatewayTimeMs - receivedAtMs,
     confirmed: {
       ...confirmed,
@@ -69,18 +78,23 @@ function storePollResult(network: NetworkStore, result: PollResult): void {
   });
 }
 
-function handlePollError({ network, errorLog, recovery }: Runtime, error: unknown): void {
-  errorLog.recordError('gateway', error);
-  const connectionStatus = getFailureStatus(error);
+function handlePollError(runtime: Runtime, error: unknown, startedAtMs: number): void {
+  const { network, errorLog, recovery } = runtime;
+  const restarts = resolveRestarts(runtime, { nodes: null, startedAtMs });
+  const connectionStatus = getFailureStatus(error, restarts);
+  if (connectionStatus !== 'restarting') errorLog.recordError('gateway', error);
   if (connectionStatus === 'unreachable') {
     void recovery.attemptRecovery();
     // A denied permission also fails as unreachable; `attemptRecovery` decides when it is lifted.
-    if (network.getState().connectionStatus === 'access_denied') return;
+    if (network.getState().connectionStatus === 'access_denied') {
+      return network.updateState({ restarts });
+    }
   }
-  network.updateState({ connectionStatus });
+  network.updateState({ restarts, connectionStatus });
 }
 
-function getFailureStatus(error: unknown): ConnectionStatus {
+function getFailureStatus(error: unknown, restarts: NodeRestart[]): ConnectionStatus {
   if (hasErrorKind(error, 'unauthorized')) return 'unauthorized';
-  return hasErrorKind(error, 'limit_exceeded') ? 'limit_exceeded' : 'unreachable';
+  if (hasErrorKind(error, 'limit_exceeded')) return 'limit_exceeded';
+  return isGatewayRestarting(restarts) ? 'restarting' : 'unreachable';
 }
