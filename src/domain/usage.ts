@@ -1,4 +1,4 @@
-import type { UsageSample } from '@/api/gateway/generated/types';
+import type { DeviceUsageSample, UsageSample } from '@/api/gateway/generated/types';
 
 import { formatDecimal } from './numberFormat';
 
@@ -43,4 +43,17 @@ export function listChartHours(samples: Pick<UsageSample, 'localHour'>[]): numbe
     (_, index) => latestHour + 1 + index,
   );
   return [...sampledHours, ...remainingHours];
+}
+
+/** The `maxCount` devices that used the most data, highest first, and the sum of the others. */
+export function rankDevicesByUsage(deviceSamples: DeviceUsageSample[], maxCount: number) {
+  const devices = deviceSamples
+    .map((sample) => ({ mac: sample.mac, ...sumUsage([sample]) }))
+    .sort((first, second) => second.totalBytes - first.totalBytes);
+  const otherDevices = devices.slice(maxCount);
+  return {
+    topDevices: devices.slice(0, maxCount),
+    otherCount: otherDevices.length,
+    otherBytes: sumUsage(otherDevices).totalBytes,
+  };
 }

@@ -10,6 +10,8 @@ interface ReadResult<Data> {
   key: string;
   data?: Data;
   error?: unknown;
+  /** True once a read for `key` has succeeded. */
+  hasLoaded?: boolean;
 }
 
 /**
@@ -23,11 +25,11 @@ export function useGatewayRead<Data>(key: string, readData: () => Promise<Data>)
   const [result, setResult] = useState<ReadResult<Data>>({ key });
   const latestRequestId = useRef(0);
 
-  async function reloadData(): Promise<void> {
+  async function runRead(): Promise<void> {
     latestRequestId.current += 1;
     const requestId = latestRequestId.current;
     const outcome = await readData().then(
-      (data) => ({ data, error: undefined }),
+      (data) => ({ data, error: undefined, hasLoaded: true }),
       (error: unknown) => ({ error }),
     );
     if (outcome.error) errorLog.recordError('gateway', outcome.error);
@@ -35,11 +37,21 @@ export function useGatewayRead<Data>(key: string, readData: () => Promise<Data>)
     setResult((previous) => ({ ...(previous.key === key && previous), ...outcome, key }));
   }
 
-  const loadData = useEffectEvent(reloadData);
+  /** Clears `error` first, so that a retry shows as loading. */
+  function reloadData(): Promise<void> {
+    setResult((previous) => ({ ...previous, error: undefined }));
+    return runRead();
+  }
+
+  const loadData = useEffectEvent(runRead);
   useEffect(() => {
     if (isFocused && isLive) void loadData();
   }, [key, isFocused, isLive]);
 
-  const { data, error }: ReadResult<Data> = result.key === key ? result : { key };
-  return { data, error, reloadData };
+  const {
+    data,
+    error,
+    hasLoaded = false,
+  }: ReadResult<Data> = result.key === key ? result : { key };
+  return { data, error, hasLoaded, reloadData };
 }

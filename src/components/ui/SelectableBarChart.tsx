@@ -90,7 +90,7 @@ export function SelectableBarChart({
       </View>
       <View style={{ height: CHART_TOP_INSET + height + AXIS_LABEL_ROW_HEIGHT }}>
         {plotWidth > 0 && (
-          <View aria-hidden>
+          <View aria-hidden style={styles.plot}>
             <BarChart
               {...axisProps}
               data={chartData}
@@ -145,6 +145,8 @@ const styles = StyleSheet.create({
     paddingVertical: 5,
     borderRadius: spacing.sm,
   },
+  // The library's views extend below the chart, where they would intercept touches.
+  plot: { pointerEvents: 'none' },
   marker: { position: 'absolute', width: 1, marginLeft: -0.5 },
   columnLabel: {
     position: 'absolute',
