@@ -41,12 +41,43 @@ export function isNewDevice(device: ClientDevice, now: Date): boolean {
   );
 }
 
+/** Devices that are known only by their MAC address come last. */
 export function sortDevicesByName<Device extends DeviceIdentity>(devices: Device[]): Device[] {
   return devices
-    .map((device) => ({ device, name: getDisplayName(device) }))
+    .map((device) => {
+      const name = getDisplayName(device);
+      return { device, name, isUnnamed: name === device.mac };
+    })
     .sort(
       (first, second) =>
-        compareNames(first.name, second.name) || compareNames(first.device.mac, second.device.mac),
+        Number(first.isUnnamed) - Number(second.isUnnamed) ||
+        compareNames(first.name, second.name) ||
+        compareNames(first.device.mac, second.device.mac),
     )
     .map(({ device }) => device);
+}
+
+/**
+ * Returns a memoised `sortDevicesByName` for a list that is polled. Collation is slow on Hermes,
+ * so it runs only when a device was added, removed or renamed since the previous call.
+ */
+export function createNameSorter() {
+  let cachedEntries = new Map<string, { name: string; index: number }>();
+
+  return (devices: ClientDevice[]): ClientDevice[] => {
+    const isCacheValid =
+      devices.length === cachedEntries.size &&
+      devices.every((device) => cachedEntries.get(device.mac)?.name === getDisplayName(device));
+    if (!isCacheValid) {
+      cachedEntries = new Map(
+        sortDevicesByName(devices).map((device, index) => [
+          device.mac,
+          { name: getDisplayName(device), index },
+        ]),
+      );
+    }
+    const sortedDevices = [...devices];
+    for (const device of devices) sortedDevices[cachedEntries.get(device.mac)?.index ?? 0] = device;
+    return sortedDevices;
+  };
 }

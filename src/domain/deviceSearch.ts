@@ -2,6 +2,18 @@ import type { ClientDevice, Profile } from '@/api/gateway/generated/types';
 
 import { getDeviceVendor } from './device';
 
+/** Letters that Unicode does not decompose into a base letter and an accent. */
+const BASE_LETTERS: Record<string, string> = {
+  æ: 'ae',
+  đ: 'd',
+  ı: 'i',
+  ł: 'l',
+  ø: 'o',
+  œ: 'oe',
+  ß: 'ss',
+};
+const NON_ASCII_PATTERN = /[^ -~]/g;
+
 /**
  * Keeps the devices in which every word of `query` occurs in the name, make, model, profile, IP or
  * MAC address. Letter case, accents, apostrophes and MAC separators are ignored.
@@ -29,7 +41,8 @@ function foldText(text: string): string {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f'\u2019]/g, '')
-    .toLowerCase();
+    .toLowerCase()
+    .replace(NON_ASCII_PATTERN, (letter) => BASE_LETTERS[letter] ?? letter);
 }
 
 function getMacDigits(word: string): string | null {

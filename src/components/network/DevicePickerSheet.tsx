@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ClientDevice } from '@/api/gateway/generated/types';
-import { getDeviceDescription, getDisplayName, sortDevicesByName } from '@/domain/device';
+import { createNameSorter, getDeviceDescription, getDisplayName } from '@/domain/device';
 import { searchDevices } from '@/domain/deviceSearch';
 import { useNetwork } from '@/hooks/useNetwork';
 import { selectDevices } from '@/store/network/selectors';
@@ -38,9 +38,12 @@ export function DevicePickerSheet({
 }: DevicePickerSheetProps) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
+  const [sortByName] = useState(createNameSorter);
   const options = useNetwork((state) => {
-    const listedDevices = selectDevices(state).filter((device) => isListed?.(device) ?? true);
-    return sortDevicesByName(searchDevices(listedDevices, state.profiles, query)).map((device) => ({
+    const listedDevices = sortByName(selectDevices(state)).filter(
+      (device) => isListed?.(device) ?? true,
+    );
+    return searchDevices(listedDevices, state.profiles, query).map((device) => ({
       mac: device.mac,
       icon: DEVICE_ICONS[device.category],
       title: getDisplayName(device),
@@ -48,7 +51,7 @@ export function DevicePickerSheet({
     }));
   });
   const emptyState =
-    query === '' ? (
+    query.trim() === '' ? (
       <EmptyState icon={MonitorSmartphone} title={t('network.picker.empty')} />
     ) : (
       <EmptyState
@@ -70,6 +73,7 @@ export function DevicePickerSheet({
         />
       }
       data={options}
+      scrollResetKey={query}
       keyExtractor={(option) => option.mac}
       ListEmptyComponent={emptyState}
       renderItem={({ item: { mac, ...rowProps } }) =>
@@ -81,7 +85,7 @@ export function DevicePickerSheet({
             onPress={() => onSelect(mac)}
           />
         ) : (
-          <ListRow {...rowProps} onPress={() => onSelect(mac)} />
+          <ListRow {...rowProps} trailing={null} onPress={() => onSelect(mac)} />
         )
       }
     />

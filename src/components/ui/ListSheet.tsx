@@ -1,6 +1,6 @@
 import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,7 +13,10 @@ import { SheetHeader } from './SheetHeader';
 type ListProps<Item> = Pick<
   FlashListProps<Item>,
   'data' | 'renderItem' | 'keyExtractor' | 'getItemType' | 'ListEmptyComponent'
->;
+> & {
+  /** The list scrolls to the top when this changes. */
+  scrollResetKey?: string;
+};
 
 interface ListSheetProps<Item> extends ListProps<Item> {
   title: string;
@@ -55,9 +58,12 @@ export function ListSheet<Item>({
 }
 
 // `useBottomSheetScrollableCreator` must be called below the modal, hence a second component.
-function SheetList<Item>(listProps: ListProps<Item>) {
+function SheetList<Item>({ scrollResetKey, ...listProps }: ListProps<Item>) {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [scrollResetKey]);
   return (
     <FlashList
+      ref={listRef}
       renderScrollComponent={useBottomSheetScrollableCreator()}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}

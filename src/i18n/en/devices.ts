@@ -1,1 +1,55 @@
-export const devices = {} as const;
+export const devices = {
+  title: 'Devices',
+  status: {
+    live: 'Live · {{rate}} Mbps in use',
+    internetDown: 'Internet is down',
+    connecting: 'Connecting…',
+    notConnected: 'Not connected',
+  },
+  filter: {
+    label: 'Show',
+    all: 'All {{total}}',
+    online: 'Online {{total}}',
+    offline: 'Offline {{total}}',
+  },
+  group: {
+    online: 'Online',
+    lastOnline: 'Online at the last update',
+    offline: 'Offline',
+    unknownNode: 'Room unknown',
+    noProfile: 'No profile',
+    inactive: 'Not seen for over {{days}} days',
+  },
+  row: {
+    new: 'New',
+    guest: 'Guest',
+    privateAddress: 'Private address',
+    unknownMake: 'Unknown make',
+    wifi: 'Wi-Fi',
+    lastSeen: 'Last seen {{time}}',
+    removed: 'No longer on your network',
+    addPriority: 'Prioritise {{name}}',
+  },
+  sort: {
+    title: 'Sort and group',
+    label: 'Sort by',
+    name: { title: 'Name', detail: 'A to Z' },
+    traffic: { title: 'Traffic', detail: 'Busiest first' },
+    signal: { title: 'Weakest signal', detail: 'Poor connections first' },
+    newest: { title: 'Newest', detail: 'Latest arrivals first' },
+  },
+  grouping: { label: 'Group by', status: 'Status', node: 'Room', profile: 'Profile' },
+  empty: {
+    all: {
+      title: 'No devices yet',
+      message: 'Join {{ssid}} on a phone, laptop or TV and it appears here.',
+    },
+    online: { title: 'Nothing is online', message: 'Devices appear here as soon as they connect.' },
+    offline: { title: 'Nothing is offline', message: 'Devices appear here when they leave.' },
+    otherMatches_one: 'This filter hides {{count}} device that matches.',
+    otherMatches_other: 'This filter hides {{count}} devices that match.',
+    showMatches: 'Show all matches',
+    showAll: 'Show all devices',
+    showWifi: 'See Wi-Fi details',
+  },
+} as const;

@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 
 import { LIST_LIMITS } from '@/domain/limits';
+import { moveToIndex } from '@/domain/priorityOrder';
 
 import { runOptimisticWrite } from '../network/optimisticWrite';
 import { selectDevices } from '../network/selectors';
@@ -35,25 +36,28 @@ export function checkPriorityCapacity(runtime: Runtime): boolean {
   return !isFull;
 }
 
-/** Removes the device's priority, or gives it the last rank if one is free. */
-export async function togglePriority(runtime: Runtime, mac: string): Promise<void> {
-  const hasPriority = selectPriorityMacs(runtime.network.getState()).includes(mac);
-  if (!hasPriority && !checkPriorityCapacity(runtime)) return;
+/** Gives the device the last rank, if one is free. */
+export async function addPriority(runtime: Runtime, mac: string): Promise<void> {
+  if (hasPriority(runtime, mac) || !checkPriorityCapacity(runtime)) return;
+  await writePriorityOrder(runtime, (macs) => (macs.includes(mac) ? macs : [...macs, mac]));
+}
 
-  runtime.services.haptics.playSelection();
-  await writePriorityOrder(runtime, (macs) => {
-    if (hasPriority) return macs.filter((otherMac) => otherMac !== mac);
-    return macs.includes(mac) ? macs : [...macs, mac];
-  });
+export async function removePriority(runtime: Runtime, mac: string): Promise<void> {
+  await writePriorityOrder(runtime, (macs) => macs.filter((otherMac) => otherMac !== mac));
+}
+
+export function togglePriority(runtime: Runtime, mac: string): Promise<void> {
+  return hasPriority(runtime, mac) ? removePriority(runtime, mac) : addPriority(runtime, mac);
 }
 
 /** Moves a priority device to the zero-based `targetIndex`. */
 export async function movePriority(runtime: Runtime, mac: string, targetIndex: number) {
-  await writePriorityOrder(runtime, (macs) => {
-    if (!macs.includes(mac)) return macs;
-    const otherMacs = macs.filter((otherMac) => otherMac !== mac);
-    return [...otherMacs.slice(0, targetIndex), mac, ...otherMacs.slice(targetIndex)];
-  });
+  if (selectPriorityMacs(runtime.network.getState())[targetIndex] === mac) return;
+  await writePriorityOrder(runtime, (macs) => moveToIndex(macs, mac, targetIndex));
+}
+
+function hasPriority({ network }: Runtime, mac: string): boolean {
+  return selectPriorityMacs(network.getState()).includes(mac);
 }
 
 /**
@@ -61,6 +65,7 @@ export async function movePriority(runtime: Runtime, mac: string, targetIndex: n
  * Applying it to the visible order would resend the change of an earlier write that failed.
  */
 function writePriorityOrder(runtime: Runtime, updateMacs: (macs: string[]) => string[]) {
+  runtime.services.haptics.playSelection();
   return runOptimisticWrite(runtime, {
     applyChange: (snapshot) =>
       applyPriorityOrder(snapshot, updateMacs(selectPriorityMacs(snapshot))),

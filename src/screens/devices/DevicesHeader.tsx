@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import Star from 'lucide-react-native/icons/star';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { LargeHeader } from '@/components/ui/LargeHeader';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useNetwork } from '@/hooks/useNetwork';
+import type { NetworkState } from '@/store/network/NetworkStore';
+import { selectIsLive } from '@/store/network/selectors';
+
+import { SortSheet } from './SortSheet';
+
+function selectStatus(state: NetworkState) {
+  if (selectIsLive(state)) return state.info?.isInternetOnline ? 'live' : 'internetDown';
+  return state.connectionStatus === 'connecting' ? 'connecting' : 'notConnected';
+}
+
+export function DevicesHeader() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatRate } = useFormatters();
+  const status = useNetwork(selectStatus);
+  const rateMbps = useNetwork(({ info }) => (info ? info.downMbps + info.upMbps : 0));
+  const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
+
+  return (
+    <>
+      <LargeHeader
+        title={t('devices.title')}
+        subtitle={t(`devices.status.${status}`, { rate: formatRate(rateMbps) })}
+        hasLiveDot={status === 'live'}
+        trailing={
+          <>
+            <IconButton
+              icon={ArrowUpDown}
+              label={t('devices.sort.title')}
+              onPress={() => setIsSortSheetOpen(true)}
+            />
+            <IconButton
+              icon={Star}
+              label={t('priority.title')}
+              onPress={() => navigation.navigate('Priority')}
+            />
+          </>
+        }
+      />
+      {isSortSheetOpen && <SortSheet onClose={() => setIsSortSheetOpen(false)} />}
+    </>
+  );
+}
