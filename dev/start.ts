@@ -19,8 +19,8 @@ const PREVIEW_ORIGINS = [
 
 const PREVIEW_COMMAND = {
   command: `expo start dev --dev-client --localhost --port ${EXPO_PORT}`,
-  // Expo otherwise advertises over mDNS and contacts its hosted API.
-  env: { EXPO_UNSTABLE_BONJOUR: '0', EXPO_OFFLINE: '1' },
+  // Expo otherwise advertises over mDNS, contacts its hosted API and downloads a native debugger.
+  env: { EXPO_UNSTABLE_BONJOUR: '0', EXPO_OFFLINE: '1', EXPO_UNSTABLE_HEADLESS: '1' },
 };
 
 function findLanAddress(): string {
