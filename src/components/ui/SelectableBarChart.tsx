@@ -20,7 +20,7 @@ const UNSELECTED_BAR_OPACITY = 0.4;
 const AXIS_LABEL_WIDTH = 56;
 const AXIS_LABEL_ROW_HEIGHT = 22;
 
-export interface ChartBar {
+interface ChartBar {
   value: number;
   /** The bar's hour or day, shown with `valueText` while it is selected. */
   title: string;
@@ -58,8 +58,10 @@ export function SelectableBarChart({
   const selectedBar = bars[selectedIndex];
   if (!selectedBar) return null;
 
-  const columnWidth = plotWidth / columnLabels.length;
+  // The outer bars touch the ends of the plot, so there is one gap fewer than there are columns.
+  const columnWidth = plotWidth / (columnLabels.length - 1 + BAR_WIDTH_RATIO);
   const barWidth = columnWidth * BAR_WIDTH_RATIO;
+  const gapWidth = columnWidth - barWidth;
   const getColumnCenter = (index: number) => (index + 0.5) * columnWidth;
   const minVisibleValue = (axisProps.maxValue * MIN_BAR_HEIGHT) / height;
   const chartData = bars.map(({ value }, index) => ({
@@ -97,13 +99,13 @@ export function SelectableBarChart({
               height={height}
               barWidth={barWidth}
               barBorderRadius={Math.min(MAX_BAR_RADIUS, barWidth / 3)}
-              spacing={columnWidth - barWidth}
-              initialSpacing={(columnWidth - barWidth) / 2}
+              spacing={gapWidth}
+              initialSpacing={0}
               disablePress
             />
           </View>
         )}
-        <View style={[StyleSheet.absoluteFill, { left: axisWidth }]}>
+        <View style={[StyleSheet.absoluteFill, { left: axisWidth - gapWidth / 2 }]}>
           <View style={[styles.marker, markerStyle]} />
           {columnLabels.map(
             (label, index) =>

@@ -5,7 +5,8 @@ import { spacing } from '@/design-system/spacing';
 import { typography } from '@/design-system/typography';
 import { useColors } from '@/design-system/useColors';
 
-const LABEL_CHARACTER_WIDTH = 7;
+/** The widest digit of the axis font, rounded up. The library truncates a label that is too wide. */
+const LABEL_CHARACTER_WIDTH = 7.6;
 /** The space above the highest rule, which the upper half of its label needs. */
 export const CHART_TOP_INSET = 10;
 

@@ -30,8 +30,8 @@ export const security = {
     partial: 'Only the newest events are counted, so the real numbers may be higher.',
     barValue: '{{value}} blocked',
     chart: 'Threats blocked each day for 7 days. The most was {{peak}}.',
-    topSites: 'Most blocked sites',
-    topDevices: 'Most affected',
+    topSites: 'Top blocked sites',
+    topDevices: 'Top devices',
   },
   filter: {
     label: 'Filter by device',

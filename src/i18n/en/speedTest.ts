@@ -2,7 +2,7 @@ export const speedTest = {
   title: 'Speed test',
   start: 'Start test',
   action: { running: 'Testing…', done: 'Test again', failed: 'Try again' },
-  scope: "This measures your gateway's internet line, not this phone's Wi-Fi.",
+  scope: "Measures your gateway's internet line, not your Wi-Fi.",
   latency: 'Latency',
   latencyUnit: 'ms',
   gigabitTick: '{{rate}}G',

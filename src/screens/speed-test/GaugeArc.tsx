@@ -7,7 +7,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { G, Path } from 'react-native-svg';
 
-import { createTint, type ColorName } from '@/design-system/colors';
+import type { ColorName } from '@/design-system/colors';
 import { useColors } from '@/design-system/useColors';
 
 import { createArc } from './gaugeAppearance';
@@ -17,7 +17,6 @@ const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 /** Each movement lasts until the next value arrives, so that the arc moves continuously. */
 const TIMING = { duration: RUNNING_PLAN.intervalMs, easing: Easing.linear };
-const TRACK_OPACITY = 0.16;
 
 interface GaugeArcProps {
   diameter: number;
@@ -40,7 +39,7 @@ export function GaugeArc({ diameter, strokeWidth, fraction, color }: GaugeArcPro
   return (
     <Svg width={diameter} height={diameter} style={StyleSheet.absoluteFill}>
       <G fill="none" strokeWidth={strokeWidth} strokeLinecap="round">
-        <Path d={path} stroke={createTint(colors.textSecondary, TRACK_OPACITY)} />
+        <Path d={path} stroke={colors.border} />
         <AnimatedPath
           d={path}
           stroke={colors[color]}

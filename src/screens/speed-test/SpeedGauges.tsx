@@ -56,5 +56,5 @@ export function SpeedGauges({ values = UNMEASURED_VALUES }: SpeedGaugesProps) {
 
 const styles = StyleSheet.create({
   // The large arc is open at the bottom, which leaves room for the row to overlap its square.
-  smallGauges: { flexDirection: 'row', gap: 72, marginTop: -spacing.xl, marginBottom: spacing.xs },
+  smallGauges: { flexDirection: 'row', gap: 72, marginTop: -spacing.lg, marginBottom: spacing.xs },
 });

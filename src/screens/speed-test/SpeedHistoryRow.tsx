@@ -48,5 +48,5 @@ export function SpeedHistoryRow({ test }: { test: SpeedTestResult }) {
 
 const styles = StyleSheet.create({
   // Aligns the arrows of rows whose rates differ in length.
-  rates: { minWidth: 98 },
+  rates: { minWidth: 104 },
 });
