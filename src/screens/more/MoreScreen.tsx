@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ConnectionNotice } from '@/components/network/ConnectionNotice';
+import { AppText } from '@/components/ui/AppText';
 import { LargeHeader } from '@/components/ui/LargeHeader';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { useGatewayRead } from '@/hooks/useGatewayRead';
@@ -10,7 +11,10 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { loadUsage } from '@/store/actions/reportActions';
 import { DEFAULT_POLLING_PLAN, type PollingPlan } from '@/store/network/Poller';
 
+import { AccountSection } from './AccountSection';
+import { GatewayCard } from './GatewayCard';
 import { NetworkSection } from './NetworkSection';
+import { SupportSection } from './SupportSection';
 
 const POLLING_PLAN: PollingPlan = {
   ...DEFAULT_POLLING_PLAN,
@@ -29,7 +33,13 @@ export function MoreScreen() {
       onRefresh={() => Promise.all([refreshNetwork(), reloadUsage()])}
     >
       <ConnectionNotice />
+      <GatewayCard />
       <NetworkSection />
+      <SupportSection />
+      <AccountSection />
+      <AppText variant="secondary" color="textSecondary" isCentered>
+        {t('more.appVersion', { version: runtime.services.appInfo.appVersion })}
+      </AppText>
     </ScrollScreen>
   );
 }

@@ -1,14 +1,13 @@
 import { t } from 'i18next';
 
+import { getGuestRemainingMs, isGuestNetworkOn } from '@/domain/guest';
 import { LIST_LIMITS } from '@/domain/limits';
 import { sumUsage } from '@/domain/usage';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNetwork } from '@/hooks/useNetwork';
-import { joinDetails, type Formatters } from '@/i18n/formatters';
+import { formatDuration, joinDetails, type Formatters } from '@/i18n/formatters';
 import type { NetworkState } from '@/store/network/NetworkStore';
 import { selectDevices, selectHasContent, selectIsLive } from '@/store/network/selectors';
-
-import { selectGuestTimeLeft, selectIsGuestOn } from '../guest/guestSelectors';
 
 /** The current value of each entry in the Network section. Undefined until it has loaded. */
 export function useEntryValues() {
@@ -23,11 +22,13 @@ export function useEntryValues() {
   }));
 }
 
-function describeGuestNetwork(state: NetworkState) {
-  if (state.guest === null) return undefined;
-  return selectIsGuestOn(state)
-    ? joinDetails(t('more.network.guestOn'), selectGuestTimeLeft(state))
-    : t('more.network.guestOff');
+function describeGuestNetwork({ guest, now }: NetworkState) {
+  if (guest === null) return undefined;
+  if (!isGuestNetworkOn(guest, now)) return t('more.network.guestOff');
+  const remainingMs = getGuestRemainingMs(guest, now);
+  return remainingMs === null
+    ? t('more.network.guestUnlimited')
+    : t('more.network.guestTimeLeft', { duration: formatDuration(remainingMs) });
 }
 
 function describeLatestSpeedTest(state: NetworkState, { formatRate, formatDay }: Formatters) {
