@@ -1,3 +1,50 @@
 export const guest = {
-  timeLeft: '{{duration}} left',
+  title: 'Guest access',
+  toggle: 'Guest Wi-Fi',
+  on: 'Guest Wi-Fi is on',
+  off: 'Guest Wi-Fi is off',
+  offSummary: 'Nobody can join it',
+  unlimitedSummary: 'Until you turn it off',
+  timeLeft: '{{duration}} left · ends {{time}}',
+  guestCount_zero: 'No guests connected',
+  guestCount_one: '{{count}} guest connected',
+  guestCount_other: '{{count}} guests connected',
+  turnOn: 'Turn on guest Wi-Fi',
+  share: 'Share',
+  shareMessage: 'Join my guest Wi-Fi.\nNetwork: {{ssid}}\nPassword: {{password}}',
+  invitation: {
+    title: 'Having people over?',
+    message: 'Give them their own Wi-Fi and a code to scan, and keep your password to yourself.',
+  },
+  qrCode: {
+    ready: 'Guests scan this with their camera to join.',
+    unsaved: 'The code appears once your change is saved.',
+  },
+  name: {
+    edit: 'Edit network name',
+    title: 'Guest network name',
+  },
+  password: {
+    edit: 'Edit password',
+    title: 'Guest password',
+    generate: 'Generate a new password',
+    generated: 'New password saved',
+  },
+  rejoinHint: 'Anyone connected will need to join again.',
+  renewal: {
+    title: 'Start with a new password',
+    on: "Earlier guests can't get back in",
+    off: 'Anyone with this password can join',
+  },
+  duration: {
+    title: 'Turn off after',
+    unlimited: 'No limit',
+    restart: 'Restart timer',
+  },
+  turnOff: {
+    title: 'Turn off guest Wi-Fi?',
+    message_one: '{{count}} guest is connected and will lose the internet straight away.',
+    message_other: '{{count}} guests are connected and will lose the internet straight away.',
+    confirm: 'Turn off',
+  },
 } as const;
