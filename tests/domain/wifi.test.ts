@@ -1,6 +1,13 @@
+import { randomBytes } from 'node:crypto';
+
 import fc from 'fast-check';
 
-import { buildWifiQrPayload, validateSsid, validateWifiPassword } from '@/domain/wifi';
+import {
+  buildWifiQrPayload,
+  generateWifiPassword,
+  validateSsid,
+  validateWifiPassword,
+} from '@/domain/wifi';
 
 describe('validateSsid', () => {
   it.each([
@@ -60,5 +67,40 @@ describe('buildWifiQrPayload', () => {
     });
 
     fc.assert(roundTrip, { seed: 1 });
+  });
+});
+
+describe('generateWifiPassword', () => {
+  /** Returns `bytes` in order, and then again from the start. */
+  function createByteSource(bytes) {
+    let index = 0;
+    return (byteCount) =>
+      Uint8Array.from({ length: byteCount }, () => bytes[index++ % bytes.length]);
+  }
+
+  it('returns 12 letters and digits without look-alikes', () => {
+    const passwords = Array.from({ length: 200 }, () => generateWifiPassword(randomBytes));
+
+    expect(passwords.filter((password) => !/^[a-hjkmnp-z2-9]{12}$/.test(password))).toEqual([]);
+  });
+
+  it('uses every character equally often when every byte value is equally frequent', () => {
+    // An odd stride visits every byte value without a run of hexadecimal characters.
+    const getBytes = createByteSource(Array.from({ length: 256 }, (_, index) => (index * 7) % 256));
+
+    const characters = [
+      ...Array.from({ length: 248 }, () => generateWifiPassword(getBytes)).join(''),
+    ];
+
+    const frequencies = [...new Set(characters)].map(
+      (character) => characters.filter((candidate) => candidate === character).length,
+    );
+    expect(frequencies).toEqual(Array(31).fill(96));
+  });
+
+  it('discards a password that is all hexadecimal', () => {
+    const getBytes = createByteSource([...Array(12).fill(0), ...Array(12).fill(6)]);
+
+    expect(generateWifiPassword(getBytes)).toBe('gggggggggggg');
   });
 });
