@@ -20,9 +20,9 @@ export function findVendor(mac: string): string | null {
 
 function loadVendorTable(): Map<string, string> {
   // Unlike an import, `require` defers loading the table until its first use.
-  const { vendors }: { vendors: string[] } = require('./generated/macVendors.json');
+  const { blocks }: { blocks: string[] } = require('./generated/macVendors.json');
   const table = new Map<string, string>();
-  for (const line of vendors) {
+  for (const line of blocks.flatMap((block) => block.split('\n'))) {
     const [vendor = '', prefixes = ''] = line.split('\t');
     for (const prefix of prefixes.split(' ')) table.set(prefix, vendor);
   }
