@@ -30,13 +30,22 @@ const HERMES_MESSAGE = 'Hermes does not implement this.';
 const MISSING_IN_HERMES = [
   { property: 'toSorted' },
   { property: 'formatToParts' },
+  { property: 'formatRange' },
   { property: 'throwIfAborted' },
+  { object: 'globalThis', property: 'crypto' },
   { object: 'Object', property: 'groupBy' },
   { object: 'Map', property: 'groupBy' },
   { object: 'Array', property: 'fromAsync' },
-  ...['PluralRules', 'Segmenter', 'RelativeTimeFormat', 'ListFormat', 'Locale', 'DisplayNames'].map(
-    (property) => ({ object: 'Intl', property }),
-  ),
+  ...[
+    'PluralRules',
+    'Segmenter',
+    'RelativeTimeFormat',
+    'ListFormat',
+    'Locale',
+    'DisplayNames',
+    'DurationFormat',
+    'supportedValuesOf',
+  ].map((property) => ({ object: 'Intl', property })),
 ].map((restriction) => ({ ...restriction, message: HERMES_MESSAGE }));
 
 module.exports = defineConfig([
