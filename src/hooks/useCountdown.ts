@@ -10,14 +10,18 @@ const CHECK_INTERVAL_MS = 250;
  * passed or when it is null. It reads the clock, so time spent in the background counts.
  */
 export function useCountdown(deadlineMs: number | null): number {
-  const { clock } = useRuntime().services;
+  const { clock, lifecycle } = useRuntime().services;
 
   const subscribeToTicks = useCallback(
     (onTick: () => void) => {
       const timer = deadlineMs === null ? undefined : setInterval(onTick, CHECK_INTERVAL_MS);
-      return () => clearInterval(timer);
+      const unsubscribeFromLifecycle = lifecycle.subscribeToChanges(onTick);
+      return () => {
+        clearInterval(timer);
+        unsubscribeFromLifecycle();
+      };
     },
-    [deadlineMs],
+    [deadlineMs, lifecycle],
   );
 
   function getRemainingMs() {

@@ -2,6 +2,7 @@ import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import type { ColorName } from '@/design-system/colors';
 import { radius } from '@/design-system/radius';
 import { useColors } from '@/design-system/useColors';
 import { useLoopProgress } from '@/hooks/useLoopProgress';
@@ -21,6 +22,10 @@ const RING_COLORS = {
 interface HardwareIllustrationProps extends ComponentProps<typeof HardwarePicture> {
   /** Sends a ring outwards, to show a search or a wait. */
   isPulsing?: boolean;
+  /** By default, the rings follow `ledColor`. */
+  ringColor?: ColorName;
+  /** The size of the equipment relative to the rings. */
+  pictureRatio?: number;
 }
 
 /** A gateway or extender inside radar rings. It is smaller than `size` on a small phone. */
@@ -29,9 +34,12 @@ export function HardwareIllustration({
   size: preferredSize,
   ledColor = 'ledOnline',
   isPulsing = false,
+  ringColor: customRingColor,
+  pictureRatio = 0.5,
 }: HardwareIllustrationProps) {
   const size = useIllustrationSize(preferredSize);
-  const borderColor = useColors()[RING_COLORS[ledColor]];
+  const ringColor = customRingColor ?? RING_COLORS[ledColor];
+  const borderColor = useColors()[ringColor];
   const progress = useLoopProgress(PULSE_DURATION_MS, isPulsing);
   const pulseStyle = useAnimatedStyle(() => ({
     opacity: 1 - progress.get(),
@@ -39,13 +47,13 @@ export function HardwareIllustration({
   }));
   return (
     <View aria-hidden style={[layoutStyles.centered, styles.frame, { width: size, height: size }]}>
-      <RadarRings size={size} color={RING_COLORS[ledColor]} />
+      <RadarRings size={size} color={ringColor} />
       {isPulsing && (
         <Animated.View
           style={[StyleSheet.absoluteFill, styles.pulse, { borderColor }, pulseStyle]}
         />
       )}
-      <HardwarePicture role={role} size={size / 2} ledColor={ledColor} />
+      <HardwarePicture role={role} size={size * pictureRatio} ledColor={ledColor} />
     </View>
   );
 }

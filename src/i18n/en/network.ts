@@ -9,7 +9,7 @@ export const network = {
   live: 'Live',
   restarting: 'Restarting',
   installing: 'Setting up',
-  timeLeft: '{{time}} left',
+  timeLeft: 'Up to {{time}} left',
   serialEnding: 'Serial ending {{suffix}}',
   role: { gateway: 'Gateway', extender: 'Extender' },
   block: { device_paused: 'Paused', profile_paused: 'Paused', schedule: 'Blocked' },
@@ -34,7 +34,7 @@ export const network = {
     enterAdminCode: 'Enter admin code',
     message: {
       connecting: 'Connecting to your gateway…',
-      restarting: 'Your Wi-Fi will be back in a minute or two.',
+      restarting: 'This takes a minute or two.',
       unreachable: 'Join your home Wi-Fi to make changes.',
       unauthorized: 'Your gateway no longer recognises this phone. It may have been reset.',
       access_denied: 'Turn on Local Network for Trellis in Settings, so it can reach your gateway.',

@@ -8,14 +8,20 @@ export const node = {
   connection: {
     title: 'Connection',
     parent: 'Connected to {{name}}',
+    lastParent: 'Was connected to {{name}}',
+    unknownParent: 'Route to the gateway unknown',
     backhaul: { wired: 'By Ethernet cable', wireless: 'Over Wi-Fi' },
     internetOnline: 'Connected to the internet',
     internetDown: 'Internet is down',
     internetUnknown: 'Internet connection',
   },
   clients: {
-    title: 'Connected devices',
-    titleWithCount: 'Connected devices · {{count}}',
+    title_zero: 'Connected devices',
+    title_one: '{{count}} connected device',
+    title_other: '{{count}} connected devices',
+    cachedTitle_zero: 'Connected devices',
+    cachedTitle_one: '{{count}} device was connected',
+    cachedTitle_other: '{{count}} devices were connected',
     showAll: 'See all',
     sheetTitle: 'Connected to {{name}}',
     emptyTitle: 'No devices here right now',
@@ -55,7 +61,7 @@ export const node = {
     gateway_restart_timeout: {
       title: "Your gateway hasn't come back yet",
       message:
-        "Check that this phone has rejoined your Wi-Fi. If the gateway's light is off, unplug it for 10 seconds.",
+        "Check that this phone is on your Wi-Fi. If the gateway's light is off, unplug it for 10 seconds.",
     },
     extender_restart_timeout: {
       title: "This extender hasn't come back yet",
