@@ -41,6 +41,7 @@ export const extender = {
   found: {
     title: 'We found your extender',
     message: "It's connected to your gateway. Next, let's find it a good spot.",
+    picture: 'The extender connected to the gateway',
     badge: 'Connected',
   },
   timeout: {
