@@ -1,6 +1,7 @@
 import { UTCDate } from '@date-fns/utc';
 import { addDays } from 'date-fns/addDays';
 import { addMinutes } from 'date-fns/addMinutes';
+import { minutesInHour } from 'date-fns/constants';
 import { setHours } from 'date-fns/setHours';
 import { startOfDay } from 'date-fns/startOfDay';
 import { subMinutes } from 'date-fns/subMinutes';
@@ -11,6 +12,7 @@ import type { HomeTimeZone } from '@/api/gateway/generated/types';
 // computes on it without consulting the phone's time zone. It is not an instant.
 
 const MORNING_HOUR = 7;
+const HALF_YEAR_DAYS = 182;
 
 export const UTC_TIME_ZONE: HomeTimeZone = {
   name: 'UTC',
@@ -44,6 +46,13 @@ export function convertToInstant(wallClock: UTCDate, timeZone: HomeTimeZone): Da
   return instantAtNextOffset < transitionAt ? transitionAt : instantAtNextOffset;
 }
 
+/** The weekday (0 is Sunday) and the minutes after midnight on the home's clock. */
+export function getWeekPosition(instant: Date, timeZone: HomeTimeZone) {
+  const wallClock = convertToWallClock(instant, timeZone);
+  const minuteOfDay = wallClock.getHours() * minutesInHour + wallClock.getMinutes();
+  return { weekday: wallClock.getDay(), minuteOfDay };
+}
+
 /** The next 07:00 on the home's clock. */
 export function getNextMorning(now: Date, timeZone: HomeTimeZone): Date {
   const wallClock = convertToWallClock(now, timeZone);
@@ -51,4 +60,14 @@ export function getNextMorning(now: Date, timeZone: HomeTimeZone): Date {
   const morning = setHours(midnight, MORNING_HOUR);
   const nextMorning = morning > wallClock ? morning : addDays(morning, 1);
   return convertToInstant(nextMorning, timeZone);
+}
+
+/** Compares offsets now and in the other season, since one zone can have several names. */
+export function matchesPhoneTimeZone(timeZone: HomeTimeZone, now: Date): boolean {
+  const otherSeason = timeZone.nextTransition
+    ? new Date(timeZone.nextTransition.startsAt)
+    : addDays(now, HALF_YEAR_DAYS);
+  return [now, otherSeason].every(
+    (instant) => -instant.getTimezoneOffset() === getUtcOffsetMinutes(instant, timeZone),
+  );
 }

@@ -41,7 +41,7 @@ export const profiles = {
     changeBonusFor: 'Extend or end bonus time for {{name}}',
   },
   timeline: {
-    summary: 'Today: {{segments}}',
+    summary: '{{day}}: {{segments}}',
     empty: 'no time off',
     schedule: 'off from {{start}} to {{end}}',
     pause: 'paused from {{start}} to {{end}}',

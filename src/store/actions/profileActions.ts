@@ -1,18 +1,29 @@
-import type { Pause } from '@/api/gateway/GatewayClient';
-import type { Profile } from '@/api/gateway/generated/types';
+import { t } from 'i18next';
+
+import { hasErrorKind } from '@/api/ApiError';
+import type { GatewayClient, Pause } from '@/api/gateway/GatewayClient';
+import type { AffectedRecords, ProfileAccessUpdate } from '@/api/gateway/generated/types';
 import { planBonusGrant } from '@/domain/bonusTime';
 
 import { runOptimisticWrite } from '../network/optimisticWrite';
 import { selectProfile, selectTimeZone } from '../network/selectors';
-import { applyAffectedRecords, type NetworkSnapshot } from '../network/snapshot';
+import { applyAffectedRecords } from '../network/snapshot';
+import { showErrorToast } from '../overlay';
+import { updatePreferences } from '../preferences';
 import type { Runtime } from '../runtime';
+
+interface AccessWrite {
+  profileId: string;
+  update: ProfileAccessUpdate;
+  sendRequest: (gateway: GatewayClient) => Promise<AffectedRecords>;
+}
 
 /** `NO_PAUSE` resumes the profile. */
 export function setProfilePause(runtime: Runtime, profileId: string, pause: Pause) {
-  return runOptimisticWrite(runtime, {
-    applyChange: (snapshot) => patchProfile(snapshot, profileId, pause),
+  return updateAccess(runtime, {
+    profileId,
+    update: pause,
     sendRequest: (gateway) => gateway.pauseProfile(profileId, pause),
-    applyResponse: applyAffectedRecords,
   });
 }
 
@@ -30,17 +41,48 @@ export function endBonusTime(runtime: Runtime, profileId: string) {
   return setBonusEnd(runtime, profileId, null);
 }
 
-function setBonusEnd(runtime: Runtime, profileId: string, bonusUntil: string | null) {
+/** Sets the zone that schedules follow. `name` is an IANA name. */
+export function setHomeTimeZone(runtime: Runtime, name: string) {
   return runOptimisticWrite(runtime, {
-    applyChange: (snapshot) => patchProfile(snapshot, profileId, { bonusUntil }),
-    sendRequest: (gateway) => gateway.setBonusTime(profileId, bonusUntil),
-    applyResponse: applyAffectedRecords,
+    sendRequest: (gateway) => gateway.setTimeZone(name),
+    applyResponse: (snapshot, timeZone) => ({
+      ...snapshot,
+      info: snapshot.info && { ...snapshot.info, timeZone },
+    }),
   });
 }
 
-function patchProfile(snapshot: NetworkSnapshot, profileId: string, fields: Partial<Profile>) {
-  const profiles = snapshot.profiles.map((profile) =>
-    profile.id === profileId ? { ...profile, ...fields } : profile,
-  );
-  return { ...snapshot, profiles };
+/** Stops the Profiles tab from prompting to assign these devices. */
+export function dismissNewDevices(runtime: Runtime, macs: string[]) {
+  const { dismissedDeviceMacs } = runtime.preferences.getState();
+  return updatePreferences(runtime, {
+    dismissedDeviceMacs: [...new Set([...dismissedDeviceMacs, ...macs])],
+  });
+}
+
+function setBonusEnd(runtime: Runtime, profileId: string, bonusUntil: string | null) {
+  return updateAccess(runtime, {
+    profileId,
+    update: { bonusUntil },
+    sendRequest: (gateway) => gateway.setBonusTime(profileId, bonusUntil),
+  });
+}
+
+async function updateAccess(runtime: Runtime, { profileId, update, sendRequest }: AccessWrite) {
+  const isProfileDeleted = (error: unknown) => hasErrorKind(error, 'not_found');
+  const result = await runOptimisticWrite(runtime, {
+    applyChange: (snapshot) => ({
+      ...snapshot,
+      profiles: snapshot.profiles.map((profile) =>
+        profile.id === profileId ? { ...profile, ...update } : profile,
+      ),
+    }),
+    sendRequest,
+    applyResponse: applyAffectedRecords,
+    isErrorHandled: isProfileDeleted,
+  });
+  if (!result.isSuccess && isProfileDeleted(result.error)) {
+    showErrorToast(runtime, t('profiles.deletedElsewhere'));
+  }
+  return result;
 }

@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Profile } from '@/api/gateway/generated/types';
+import { ProfileAvatar } from '@/components/network/ProfileAvatar';
+import { ProfileNote } from '@/components/network/ProfileNote';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { layoutStyles } from '@/components/ui/layoutStyles';
+import { ListCard } from '@/components/ui/ListCard';
+import { Sheet } from '@/components/ui/Sheet';
+import { TextButton } from '@/components/ui/TextButton';
+import { Touchable } from '@/components/ui/Touchable';
+import { spacing } from '@/design-system/spacing';
+import { isPrivateMac } from '@/domain/macAddress';
+import { useNetwork } from '@/hooks/useNetwork';
+import { useRuntime } from '@/hooks/useRuntime';
+import { assignDevice } from '@/store/actions/deviceActions';
+import { dismissNewDevices } from '@/store/actions/profileActions';
+import { showSuccessToast } from '@/store/overlay';
+
+import type { NewDevice } from './useNewDevices';
+
+interface AssignDeviceSheetProps {
+  device: NewDevice;
+  onClose: () => void;
+}
+
+export function AssignDeviceSheet({
+  device: { mac, name: deviceName },
+  onClose,
+}: AssignDeviceSheetProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const runtime = useRuntime();
+  const profiles = useNetwork((state) => state.profiles);
+
+  async function assignToProfile({ id, name }: Profile) {
+    onClose();
+    const { isSuccess } = await assignDevice(runtime, mac, id);
+    if (isSuccess)
+      showSuccessToast(runtime, t('profiles.newDevices.assigned', { deviceName, name }));
+  }
+
+  function leaveUnassigned() {
+    onClose();
+    void dismissNewDevices(runtime, [mac]);
+  }
+
+  function openDeviceDetail() {
+    onClose();
+    navigation.navigate('DeviceDetail', { mac });
+  }
+
+  return (
+    <Sheet title={t('profiles.newDevices.assignTitle')} subtitle={deviceName} onClose={onClose}>
+      {isPrivateMac(mac) && (
+        <ProfileNote icon={EyeOff} color="info" message={t('profiles.newDevices.privateAddress')} />
+      )}
+      <ListCard>
+        {profiles.map((profile) => (
+          <Touchable
+            key={profile.id}
+            aria-label={profile.name}
+            onPress={() => assignToProfile(profile)}
+            style={[layoutStyles.row, styles.profileRow]}
+          >
+            <ProfileAvatar profile={profile} />
+            <AppText variant="rowTitle" style={layoutStyles.fill}>
+              {profile.name}
+            </AppText>
+          </Touchable>
+        ))}
+      </ListCard>
+      <View style={layoutStyles.compactStack}>
+        <Button
+          variant="secondary"
+          label={t('profiles.newDevices.leaveUnassigned')}
+          onPress={leaveUnassigned}
+        />
+        <TextButton label={t('profiles.newDevices.viewDevice')} onPress={openDeviceDetail} />
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  profileRow: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+});
