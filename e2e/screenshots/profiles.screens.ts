@@ -54,6 +54,12 @@ test('overlapping rules and long names @main', async ({ app, page, gateway, save
   await closeSheet(page);
   await app.pressButton(/^Bonus time for Grandma/);
   await saveScreenshot('profiles-bonus-unavailable');
+
+  await app.pressButton('Done');
+  await app.pressButton(/^Maya,/);
+  await app.pressButton(/^Pixel 9/);
+  await app.getText('Resume Maya').scrollIntoViewIfNeeded();
+  await saveScreenshot('profile-device-paused');
 });
 
 test('new devices, time zone and offline', async ({ app, page, gateway, saveScreenshot }) => {
@@ -74,7 +80,7 @@ test('new devices, time zone and offline', async ({ app, page, gateway, saveScre
   await closeSheet(page);
   gateway.controls.setTimeZone('America/New_York');
   await app.pressButton('Dismiss');
-  await app.getText('Your gateway is in another time zone').scrollIntoViewIfNeeded();
+  await app.getText("Time zones don't match").scrollIntoViewIfNeeded();
   await saveScreenshot('profiles-time-zone');
 
   gateway.controls.setReachable(false);

@@ -19,14 +19,17 @@ export function formatWeekday(weekday: number, width: keyof typeof WEEKDAY_PATTE
 
 /** "Every day", "Sun to Thu" or "Fri, Sat" */
 export function formatDays(days: number[], firstWeekday: number): string {
+  const consecutiveDays = findConsecutiveDays(days);
   const orderedDays =
-    findConsecutiveDays(days) ?? listWeekdays(firstWeekday).filter((day) => days.includes(day));
+    consecutiveDays ?? listWeekdays(firstWeekday).filter((day) => days.includes(day));
   if (orderedDays.length === daysInWeek) return t('profileEdit.schedules.everyDay');
 
   const names = orderedDays.map((day) => formatWeekday(day, 'short'));
-  const isRange = names.length >= MIN_DAYS_IN_RANGE && findConsecutiveDays(days) !== null;
-  return isRange
-    ? t('profileEdit.schedules.range', { start: names[0], end: names[names.length - 1] })
+  const start = names[0];
+  const end = names[names.length - 1];
+  const isRange = consecutiveDays !== null && names.length >= MIN_DAYS_IN_RANGE;
+  return isRange && start && end
+    ? t('profileEdit.schedules.range', { start, end })
     : names.join(', ');
 }
 

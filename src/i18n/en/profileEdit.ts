@@ -11,11 +11,11 @@ export const profileEdit = {
   schedules: {
     title: 'Scheduled time off',
     add: 'Add schedule',
-    empty: 'The internet stays on all week. Start with one of these, then make it fit.',
+    empty: 'The internet stays on all week. Pick one to start, and adjust its times.',
     limit: 'A profile can have up to {{maxCount}} schedules. Delete one to add another.',
     everyDay: 'Every day',
     range: '{{start}} to {{end}}',
-    overnightRange: '{{start}} to {{end}} next day',
+    overnightRange: '{{start}} to {{end}} next\u00A0day',
     presets: { bedtime: 'Bedtime', homework: 'Homework', dinner: 'Dinner' },
   },
   schedule: {
@@ -40,7 +40,7 @@ export const profileEdit = {
     title: 'Content filter',
     level: { none: 'None', child: 'Child', teen: 'Teen' },
     description: {
-      none: 'Blocks no websites because of their content.',
+      none: 'All websites and apps are allowed.',
       child: 'Blocks adult content, gambling, violence, social media and chat.',
       teen: 'Blocks adult content, gambling and violence. Social media and chat stay available.',
     },

@@ -61,7 +61,7 @@ export const profiles = {
       paused: "{{name}} is paused, and bonus time doesn't lift a pause. Resume first.",
       no_schedule: '{{name}} has no time off coming up, so the internet is staying on.',
       too_early:
-        'The internet is already on until {{schedule}} starts. You can give bonus time from {{hours}} hours before.',
+        'The internet is already on until {{schedule}} starts. You can give bonus time from {{hours}}\u00A0hours before.',
     },
   },
   deviceAccess: {
@@ -98,16 +98,16 @@ export const profiles = {
   defaultProfile: {
     title: 'Profile for new devices',
     current: 'They join {{name}} automatically',
-    currentNone: 'None. You choose each time',
+    currentNone: 'You choose each time',
     subtitle:
       'A phone that changes its private address looks like a new device. Choose the rules it starts with. Guests are never added.',
     none: 'No profile',
     noneDetail: 'Ask me here each time',
   },
   timeZone: {
-    title: 'Your gateway is in another time zone',
-    message: 'Schedules follow its clock, which is on {{homeZone}} time.',
-    action: 'Set it to {{phoneZone}} time',
+    title: "Time zones don't match",
+    message: 'Schedules follow your gateway, which is on {{homeZone}} time, not this phone.',
+    action: 'Set gateway to {{phoneZone}} time',
     changed: 'Your gateway is now on {{phoneZone}} time',
   },
 } as const;

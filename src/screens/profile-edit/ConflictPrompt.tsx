@@ -46,7 +46,10 @@ export function ConflictPrompt({ editor }: { editor: ProfileEditor }) {
       {sheet && (
         <Sheet title={sheet.title} subtitle={sheet.message} onClose={editor.dismissRefusal}>
           <View style={layoutStyles.compactStack}>
-            <Button {...sheet.overwriteAction} />
+            <Button
+              variant={editor.refusedConflict === 'changed' ? 'destructive' : 'primary'}
+              {...sheet.overwriteAction}
+            />
             <Button variant="secondary" {...sheet.discardAction} />
           </View>
         </Sheet>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
@@ -7,6 +7,10 @@ import { radius } from '@/design-system/radius';
 import { spacing } from '@/design-system/spacing';
 import { useColors } from '@/design-system/useColors';
 import { joinDetails } from '@/i18n/formatters';
+
+/** Fits "10:30 PM". Two buttons share a line unless the text is enlarged. */
+const MIN_BUTTON_WIDTH = 140;
+const LARGE_TIME_MIN_SCREEN_WIDTH = 360;
 
 interface TimeButtonProps {
   label: string;
@@ -20,26 +24,26 @@ interface TimeButtonProps {
 export function TimeButton({ label, time, isNextDay, isActive, onPress }: TimeButtonProps) {
   const { t } = useTranslation();
   const colors = useColors();
+  const { width, fontScale } = useWindowDimensions();
+  const flexBasis = MIN_BUTTON_WIDTH * fontScale;
   const borderColor = isActive ? colors.schedule : colors.surfaceRaised;
   return (
     <Touchable
       aria-expanded={isActive}
       onPress={onPress}
-      style={[styles.button, { backgroundColor: colors.surfaceRaised, borderColor }]}
+      style={[styles.button, { backgroundColor: colors.surfaceRaised, borderColor, flexBasis }]}
     >
       <AppText variant="secondary" color="textSecondary">
         {joinDetails(label, isNextDay && t('profileEdit.schedule.nextDay'))}
       </AppText>
-      <AppText variant="title">{time}</AppText>
+      <AppText variant={width >= LARGE_TIME_MIN_SCREEN_WIDTH ? 'title' : 'heading'}>{time}</AppText>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  // Two share a line, unless a time needs more than half of it.
   button: {
     flexGrow: 1,
-    minWidth: '45%',
     padding: spacing.md,
     borderRadius: radius.button,
     borderWidth: 1,

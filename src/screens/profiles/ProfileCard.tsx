@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Profile } from '@/api/gateway/generated/types';
 import { BLOCK_BADGES } from '@/components/network/networkIcons';
@@ -56,7 +56,7 @@ export function ProfileCard({ profile }: { profile: Profile }) {
       >
         <View style={layoutStyles.row}>
           <ProfileAvatar profile={profile} />
-          <View style={layoutStyles.fill}>
+          <View style={styles.titles}>
             <View style={layoutStyles.wrappingRow}>
               <AppText variant="rowTitle" style={layoutStyles.shrink}>
                 {profile.name}
@@ -74,7 +74,7 @@ export function ProfileCard({ profile }: { profile: Profile }) {
         </View>
       </Touchable>
       {note !== null && <ProfileNote {...BLOCK_BADGES.schedule} message={note} />}
-      {pausedDeviceNames.length > 0 && (
+      {pausedDeviceNames[0] !== undefined && (
         <ProfileNote
           {...BLOCK_BADGES.device_paused}
           message={t('profiles.card.pausedDevices', {
@@ -90,3 +90,7 @@ export function ProfileCard({ profile }: { profile: Profile }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  titles: { flex: 1, gap: 2 },
+});
