@@ -24,7 +24,7 @@ export function Chip({ label, onPress, isSelected, icon }: ChipProps) {
   const labelColor = isSelected ? 'accent' : 'text';
   const fillStyle = isSelected
     ? { backgroundColor: createTint(colors.accent), borderColor: colors.accent }
-    : { backgroundColor: colors.surfaceRaised, borderColor: colors.surfaceRaised };
+    : { backgroundColor: colors.surfaceRaised, borderColor: colors.border };
   return (
     <Touchable
       accessibilityRole={isSelected === undefined ? 'button' : 'radio'}
@@ -43,7 +43,7 @@ export function Chip({ label, onPress, isSelected, icon }: ChipProps) {
 }
 
 const styles = StyleSheet.create({
-  touchTarget: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  touchTarget: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingVertical: spacing.xs },
   chip: {
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,

@@ -1,6 +1,6 @@
 export const security = {
   subtitle: 'Last 30 days',
-  errorTitle: "Couldn't load what was blocked",
+  errorTitle: "Couldn't load your report",
   protection: {
     label: 'Protection',
     on: { title: 'Protection is on', message: 'Blocks threats on every device.' },

@@ -75,7 +75,7 @@ export function SpeedHistoryChart({ tests }: { tests: SpeedTestResult[] }) {
           </View>
         ))}
       </View>
-      <View onLayout={measureContainer} style={styles.plot}>
+      <View testID="history-plot" onLayout={measureContainer} style={styles.plot}>
         {plotWidth > 0 && (
           <LineChart
             {...axisProps}
