@@ -89,11 +89,19 @@ describe('pausing', () => {
 });
 
 describe('bonus time', () => {
+  it('shows the resulting end beside a duration', async () => {
+    const { user } = await renderProfiles({ time: 'Tue 20:12' });
+
+    await pressButton(user, 'Bonus time for Leo');
+
+    expect(screen.getByRole('button', { name: /^15 minutes/ })).toHaveTextContent(/until 20:27/);
+  });
+
   it('postpones a bedtime that has not started', async () => {
     const { controls, user } = await renderProfiles({ time: 'Tue 21:20' });
 
     await pressButton(user, 'Bonus time for Maya');
-    await pressButton(user, /^30 minutes.*until 22:00/);
+    await pressButton(user, /^30 minutes/);
 
     expect(controls.getProfile(maya)).toMatchObject(createBonus('Tue 22:00'));
     expect(getProfileCard('Maya')).toHaveTextContent(/Bonus · on until 22:00/);
