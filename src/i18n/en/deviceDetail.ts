@@ -2,7 +2,7 @@ export const deviceDetail = {
   unknownMake: 'Make and model unknown',
   status: { wasOnline: 'Was online', new: 'New', guest: 'Guest' },
   lastSeen: 'Last seen {{time}}',
-  offlineMessage: 'It may be switched off, asleep or away from home.',
+  offlineMessage: 'It may be off, asleep or away from home.',
   missing: {
     title: 'This device is no longer listed',
     message: 'It was removed from your network, or merged with another device.',
@@ -29,7 +29,6 @@ export const deviceDetail = {
     none: 'No profile',
     noRules: 'No family rules apply',
     blockedNow: 'Internet is off now',
-    create: 'New profile',
     ownPhone: {
       title: 'Add this phone to {{name}}?',
       blockedNow:
@@ -55,6 +54,7 @@ export const deviceDetail = {
     openNode: 'Open {{name}}',
   },
   advice: {
+    title: 'Why it may be slow',
     device:
       'The weakest link is from this device to {{target}}, so move it closer or add an extender between them.',
     extender:
@@ -79,7 +79,7 @@ export const deviceDetail = {
     roamed: 'Moved to {{name}}',
     roamedToRemovedNode: 'Moved to a removed extender',
     from: 'From {{name}}',
-    empty: 'Nothing yet. It appears here when this device joins, leaves or moves between rooms.',
+    empty: 'Nothing yet. This list shows when this device joins, leaves or moves between rooms.',
     error: "Couldn't load this device's activity.",
     offline: 'Activity appears when Trellis can reach your gateway.',
   },
@@ -104,13 +104,13 @@ export const deviceDetail = {
   merge: {
     title: 'Same as an earlier device',
     subtitle: 'If it came back under a new address',
-    pickerSubtitle: 'Choose what it was listed as. Only offline devices are shown.',
+    pickerSubtitle: 'Choose the offline device it used to be listed as.',
     offer: {
       title: 'Seen this device before?',
-      matchTitle: 'Is this {{name}}?',
+      matchTitle: 'Is this “{{name}}”?',
       message:
         'It uses a private address, so it may be one of your devices back under a new one, without its name and rules.',
-      reviewMatch: "Yes, it's the same",
+      reviewMatch: 'Yes, it is',
       choose: 'Choose a device',
     },
     confirmation: {

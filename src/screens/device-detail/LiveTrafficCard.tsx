@@ -1,12 +1,13 @@
 import { millisecondsInSecond, secondsInMinute } from 'date-fns/constants';
 import { t } from 'i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RateLabel } from '@/components/network/RateLabel';
 import { TrafficChart } from '@/components/network/TrafficChart';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { layoutStyles } from '@/components/ui/layoutStyles';
+import { spacing } from '@/design-system/spacing';
 import {
   getDeviceTrafficPoints,
   getObservedDurationMs,
@@ -37,7 +38,7 @@ export function LiveTrafficCard({ mac }: { mac: string }) {
   return (
     <Card>
       <View style={layoutStyles.wrappingRow}>
-        <View style={[layoutStyles.wrappingRow, layoutStyles.shrink]}>
+        <View style={[layoutStyles.wrappingRow, styles.rates]}>
           <RateLabel direction="download" rateMbps={downMbps} />
           <RateLabel direction="upload" rateMbps={upMbps} />
         </View>
@@ -74,3 +75,8 @@ function describeShare(percent: number, rateMbps: number): string {
     ? t('deviceDetail.traffic.smallShare')
     : t('deviceDetail.traffic.share', { percent });
 }
+
+const styles = StyleSheet.create({
+  // `minWidth` stops the caption from changing lines whenever a rate gains or loses a digit.
+  rates: { flexShrink: 1, minWidth: 210, justifyContent: 'flex-start', columnGap: spacing.md },
+});

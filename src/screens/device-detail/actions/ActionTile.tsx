@@ -45,9 +45,8 @@ const styles = StyleSheet.create({
   tile: {
     flex: 1,
     gap: spacing.xs,
-    paddingHorizontal: 2,
     paddingVertical: 10,
     borderRadius: radius.card,
   },
-  label: { maxWidth: '100%' },
+  label: { maxWidth: '94%' },
 });

@@ -12,11 +12,13 @@ import { IconRing } from '@/components/ui/IconRing';
 import { ListCard } from '@/components/ui/ListCard';
 import { Sheet } from '@/components/ui/Sheet';
 import { getDisplayName } from '@/domain/device';
+import { LIST_LIMITS } from '@/domain/limits';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNetwork } from '@/hooks/useNetwork';
 import { useRuntime } from '@/hooks/useRuntime';
 import { assignDevice } from '@/store/actions/deviceActions';
 import { selectProfile } from '@/store/network/selectors';
+import { showErrorToast } from '@/store/overlay';
 
 import { useDevice } from '../useDevice';
 import { selectProfileChoices, type ProfileChoice } from './profileChoices';
@@ -48,6 +50,10 @@ export function ProfileSheet({ mac, onClose }: { mac: string; onClose: () => voi
   }
 
   function createProfile() {
+    const maxCount = LIST_LIMITS.profiles;
+    if (choices.length >= maxCount) {
+      return showErrorToast(runtime, t('profiles.profileLimit', { maxCount }));
+    }
     onClose();
     navigation.navigate('ProfileEdit', { profileId: null, initialDeviceMacs: [mac] });
   }
@@ -92,7 +98,7 @@ export function ProfileSheet({ mac, onClose }: { mac: string; onClose: () => voi
       <Button
         variant="secondary"
         icon={Plus}
-        label={t('deviceDetail.profile.create')}
+        label={t('profiles.newProfile')}
         onPress={createProfile}
       />
     </Sheet>

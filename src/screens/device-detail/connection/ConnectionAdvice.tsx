@@ -25,6 +25,7 @@ export function ConnectionAdvice({ hop }: { hop: ConnectionHop }) {
     <Notice
       icon={Lightbulb}
       color={LINK_TEXT_COLORS[quality]}
+      title={t('deviceDetail.advice.title')}
       message={t(`deviceDetail.advice.${getAdviceKind(hop)}`, {
         source: source?.name ?? '',
         target: target.name,

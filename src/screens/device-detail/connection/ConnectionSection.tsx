@@ -15,7 +15,7 @@ import { listPathSegments } from './pathSegments';
 import { VerticalPath } from './VerticalPath';
 
 /** The window width that each segment of a horizontal path needs at a font scale of 1. */
-const MIN_SEGMENT_WIDTH = 105;
+const MIN_SEGMENT_WIDTH = 120;
 
 export function ConnectionSection({ mac }: { mac: string }) {
   const { t } = useTranslation();

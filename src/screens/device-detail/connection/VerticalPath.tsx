@@ -20,7 +20,7 @@ export function VerticalPath({ segments, isLive }: PathProps) {
       {segments.map((segment) => (
         <View key={segment.nodeId}>
           <PathEndpoint segment={segment} isLive={isLive} style={layoutStyles.row}>
-            <AppText variant="rowTitle" style={layoutStyles.fill}>
+            <AppText variant="button" numberOfLines={1} style={layoutStyles.fill}>
               {segment.name}
             </AppText>
             {segment.nodeId !== null && (
@@ -59,5 +59,5 @@ const styles = StyleSheet.create({
     width: LINK_THICKNESS,
     marginHorizontal: (RING_SIZE - LINK_THICKNESS) / 2,
   },
-  description: { flex: 1, justifyContent: 'flex-start', paddingVertical: spacing.xs },
+  description: { flex: 1, justifyContent: 'flex-start', paddingVertical: spacing.sm },
 });

@@ -3,12 +3,13 @@ import type { LucideIcon } from 'lucide-react-native';
 
 import type { ClientDevice } from '@/api/gateway/generated/types';
 import { DEVICE_ICONS, NODE_ICONS } from '@/components/network/networkIcons';
+import { MIN_TOUCH_SIZE } from '@/design-system/spacing';
 import type { ConnectionHop } from '@/domain/connectionPath';
 import { getDisplayName } from '@/domain/device';
 import type { LinkQuality } from '@/domain/signal';
 import { joinDetails, type Formatters } from '@/i18n/formatters';
 
-export const RING_SIZE = 42;
+export const RING_SIZE = MIN_TOUCH_SIZE;
 export const LINK_THICKNESS = 3;
 
 export interface PathLink {
