@@ -68,6 +68,7 @@ export function DevicePickerSheet({
       header={
         <SearchField
           placeholder={t('network.picker.search')}
+          shortPlaceholder={t('devices.searchShort')}
           value={query}
           onChangeText={setQuery}
         />

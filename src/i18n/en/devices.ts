@@ -1,7 +1,9 @@
 export const devices = {
   title: 'Devices',
+  searchShort: 'Search devices',
   status: {
     live: 'Live · {{rate}} Mbps in use',
+    liveShort: 'Live · {{rate}} Mbps',
     internetDown: 'Internet is down',
     connecting: 'Connecting…',
     notConnected: 'Not connected',
@@ -35,7 +37,7 @@ export const devices = {
     label: 'Sort by',
     name: { title: 'Name', detail: 'A to Z' },
     traffic: { title: 'Traffic', detail: 'Busiest first' },
-    signal: { title: 'Weakest signal', detail: 'Poor connections first' },
+    signal: { title: 'Weakest signal', detail: 'Poorest first' },
     newest: { title: 'Newest', detail: 'Latest arrivals first' },
   },
   grouping: { label: 'Group by', status: 'Status', node: 'Room', profile: 'Profile' },

@@ -1,11 +1,8 @@
 export const priority = {
   title: 'Priority devices',
   limitReached: 'Remove a priority device first',
-  explanation: {
-    title: 'First in line',
-    message:
-      'When your internet is busy, these devices are served first, so their calls, games and films stay smooth.',
-  },
+  explanation:
+    'When your internet is busy, priority devices go first, so their calls, games and films stay smooth.',
   slotCount: '{{used}} of {{limit}} chosen',
   freeSlot: 'Free slot',
   freeSlotLabel: 'Free slot {{rank}}, add a device',
@@ -13,12 +10,12 @@ export const priority = {
   remove: 'Remove priority from {{name}}',
   rank: 'Priority {{rank}}',
   reorder: 'Reorder {{name}}',
-  reorderHint: 'Drag a handle to change the order. Number 1 comes first.',
+  reorderHint: 'Drag a handle to change the order.',
   moveUp: 'Move up',
   moveDown: 'Move down',
   moved: '{{name}} is now priority {{rank}}',
   picker: {
     title: 'Add a priority device',
-    subtitle: 'It is served first when your internet is busy.',
+    subtitle: 'It goes first when your internet is busy.',
   },
 } as const;

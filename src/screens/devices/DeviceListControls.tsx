@@ -32,6 +32,7 @@ export function DeviceListControls({
       <ConnectionNotice />
       <SearchField
         placeholder={t('network.picker.search')}
+        shortPlaceholder={t('devices.searchShort')}
         value={options.query}
         onChangeText={onQueryChange}
       />

@@ -27,7 +27,7 @@ export function DeviceListItemView({ item, onInactiveExpandedChange }: DeviceLis
       );
     case 'device':
       return (
-        <View style={item.isLast && styles.lastRow}>
+        <View style={[item.isFirst && styles.firstRow, item.isLast && styles.lastRow]}>
           <ListCardItem isFirst={item.isFirst} isLast={item.isLast}>
             <DeviceRow mac={item.key} />
           </ListCardItem>
@@ -37,5 +37,7 @@ export function DeviceListItemView({ item, onInactiveExpandedChange }: DeviceLis
 }
 
 const styles = StyleSheet.create({
+  // Offsets the top border, since FlashList estimates every row's height from the first.
+  firstRow: { marginTop: -1 },
   lastRow: { paddingBottom: spacing.sm },
 });

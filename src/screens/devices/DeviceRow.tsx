@@ -87,5 +87,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-only',
   },
   // The details keep their width when the rate gains a digit.
-  rate: { alignItems: 'flex-end', minWidth: 36, marginLeft: -spacing.sm },
+  rate: { alignItems: 'flex-end', minWidth: 36, marginLeft: -spacing.xs },
 });

@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Pill } from '@/components/ui/Pill';
 import { spacing } from '@/design-system/spacing';
+import { joinDetails } from '@/i18n/formatters';
 
 import type { DeviceRowData } from './deviceRowData';
 import type { DeviceRowText } from './deviceRowText';
@@ -19,11 +20,12 @@ interface DeviceRowDetailsProps {
 
 export function DeviceRowDetails({ device, text, isCompact }: DeviceRowDetailsProps) {
   const { t } = useTranslation();
+  const { profileName } = device;
   const isOnline = device.linkQuality !== 'offline';
   const detailProps = {
     variant: 'secondary',
     color: 'textSecondary',
-    numberOfLines: isCompact ? 2 : 1,
+    numberOfLines: isCompact ? 3 : 1,
     style: layoutStyles.shrink,
   } as const;
 
@@ -42,17 +44,15 @@ export function DeviceRowDetails({ device, text, isCompact }: DeviceRowDetailsPr
           <Pill key={badge.label} isSmall {...badge} />
         ))}
       </View>
-      <View style={styles.identity}>
-        <AppText {...detailProps} numberOfLines={1}>
-          {text.description}
-        </AppText>
-        {/* A separate text, so that a long make and model never truncates the profile. */}
-        {device.profileName !== undefined && (
-          <AppText {...detailProps} numberOfLines={1} style={styles.profile}>
-            {`· ${device.profileName}`}
-          </AppText>
-        )}
-      </View>
+      {isCompact || profileName === undefined ? (
+        <AppText {...detailProps}>{joinDetails(text.description, profileName)}</AppText>
+      ) : (
+        // Two texts, so that a long make and model never truncates the profile.
+        <View style={styles.identity}>
+          <AppText {...detailProps}>{text.description}</AppText>
+          <AppText {...detailProps} style={styles.profile}>{`· ${profileName}`}</AppText>
+        </View>
+      )}
       <View style={layoutStyles.compactRow}>
         {isOnline && <SignalMeter linkQuality={device.linkQuality} />}
         <AppText {...detailProps}>{text.connection}</AppText>

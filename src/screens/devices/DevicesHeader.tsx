@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
 import { LargeHeader } from '@/components/ui/LargeHeader';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useNetwork } from '@/hooks/useNetwork';
 import type { NetworkState } from '@/store/network/NetworkStore';
 import { selectIsLive } from '@/store/network/selectors';
@@ -24,13 +25,16 @@ export function DevicesHeader() {
   const { formatRate } = useFormatters();
   const status = useNetwork(selectStatus);
   const rateMbps = useNetwork(({ info }) => (info ? info.downMbps + info.upMbps : 0));
+  const isCompact = useIsCompactLayout();
   const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
+  // A subtitle that wraps at some rates would move the list on each poll.
+  const subtitleKey = status === 'live' && isCompact ? 'liveShort' : status;
 
   return (
     <>
       <LargeHeader
         title={t('devices.title')}
-        subtitle={t(`devices.status.${status}`, { rate: formatRate(rateMbps) })}
+        subtitle={t(`devices.status.${subtitleKey}`, { rate: formatRate(rateMbps) })}
         hasLiveDot={status === 'live'}
         trailing={
           <>

@@ -35,23 +35,22 @@ export function SortSheet({ onClose }: { onClose: () => void }) {
 
   return (
     <Sheet title={t('devices.sort.title')} onClose={onClose}>
-      <Section title={t('devices.sort.label')}>
-        <View accessibilityRole="radiogroup" aria-label={t('devices.sort.label')}>
-          <ListCard>
-            {SORT_CHOICES.map(({ sort, icon }) => (
-              <ChoiceRow
-                key={sort}
-                icon={icon}
-                iconColor={sort === deviceSort ? 'accent' : 'text'}
-                title={t(`devices.sort.${sort}.title`)}
-                subtitle={t(`devices.sort.${sort}.detail`)}
-                isSelected={sort === deviceSort}
-                onPress={() => selectSort(sort)}
-              />
-            ))}
-          </ListCard>
-        </View>
-      </Section>
+      <View accessibilityRole="radiogroup" aria-label={t('devices.sort.label')}>
+        <ListCard>
+          {SORT_CHOICES.map(({ sort, icon }) => (
+            <ChoiceRow
+              key={sort}
+              icon={icon}
+              iconColor={sort === deviceSort ? 'accent' : 'text'}
+              title={t(`devices.sort.${sort}.title`)}
+              subtitle={t(`devices.sort.${sort}.detail`)}
+              isSelected={sort === deviceSort}
+              onPress={() => selectSort(sort)}
+            />
+          ))}
+        </ListCard>
+      </View>
+
       <Section title={t('devices.grouping.label')}>
         <SegmentedControl
           label={t('devices.grouping.label')}

@@ -1,5 +1,4 @@
 import Plus from 'lucide-react-native/icons/plus';
-import Star from 'lucide-react-native/icons/star';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,7 +7,6 @@ import { ConnectionNotice } from '@/components/network/ConnectionNotice';
 import { DevicePickerSheet } from '@/components/network/DevicePickerSheet';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { Section } from '@/components/ui/Section';
 import { SkeletonBlock } from '@/components/ui/SkeletonBlock';
@@ -27,6 +25,7 @@ import {
 } from '@/store/actions/priorityActions';
 import { selectHasContent, selectIsLive } from '@/store/network/selectors';
 
+import { PriorityIntroduction } from './PriorityIntroduction';
 import { PrioritySlots } from './PrioritySlots';
 
 export function PriorityScreen() {
@@ -67,12 +66,7 @@ export function PriorityScreen() {
       {hasContent ? (
         <>
           <ConnectionNotice />
-          <Notice
-            icon={Star}
-            color="warning"
-            title={t('priority.explanation.title')}
-            message={t('priority.explanation.message')}
-          />
+          <PriorityIntroduction macs={macs} />
           <Section title={t('priority.slotCount', { used: macs.length, limit })}>
             <PrioritySlots macs={macs} isDisabled={!isLive} onAdd={openPicker} />
             {isLive && macs.length > 1 && (

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { RESORT_INTERVAL_MS } from '@/domain/deviceSort';
+
 import { FakeGateway } from '../../../dev/gateway/FakeGateway';
 import { FAMILY_MACS, FAMILY_PROFILE_IDS } from '../../../dev/gateway/scenarios/familyIds';
 import {
@@ -9,7 +11,14 @@ import {
   listDeviceNames,
   renderDevices,
 } from '../../support/deviceList';
-import { fillField, openTab, pressButton, renderApp, restartApp } from '../../support/renderApp';
+import {
+  advanceTime,
+  fillField,
+  openTab,
+  pressButton,
+  renderApp,
+  restartApp,
+} from '../../support/renderApp';
 import { createPairedPhone } from '../../support/testRuntime';
 
 function renderWithDevice(mac, changes) {
@@ -158,6 +167,20 @@ describe('sort and grouping', () => {
     await openTab(user, 'Devices');
 
     expect(listDeviceNames().slice(0, 3)).toEqual(['Doorbell', 'Switch', 'Lights']);
+  });
+
+  it('re-sorts by traffic after the interval instead of on each poll', async () => {
+    const { gateway, user } = await renderWithDevice(FAMILY_MACS.laptop, { rateMbps: 200 });
+    await selectSheetOption(user, /Traffic/);
+
+    gateway.controls.updateDevice(FAMILY_MACS.ipad, { rateMbps: 400 });
+    await advancePoll();
+    const [firstNameAfterOnePoll] = listDeviceNames();
+    await advanceTime(RESORT_INTERVAL_MS);
+    await advanceFrame();
+
+    expect(firstNameAfterOnePoll).toBe('Laptop');
+    expect(listDeviceNames()[0]).toBe('iPad');
   });
 
   it('groups by profile', async () => {

@@ -14,7 +14,7 @@ const mockRecordRowRender = jest.fn();
 
 // The real row inside a React Profiler, which reports each commit of the row or a descendant.
 jest.mock('@/screens/devices/DeviceRow', () => {
-  const { createElement, Profiler } = require('react');
+  const { createElement, Profiler } = jest.requireActual('react');
   const { DeviceRow } = jest.requireActual('@/screens/devices/DeviceRow');
   const renderProfiledRow = (props) =>
     createElement(
@@ -25,6 +25,7 @@ jest.mock('@/screens/devices/DeviceRow', () => {
   return { DeviceRow: renderProfiledRow };
 });
 
+const GESTURE_TIMEOUT_MS = 15_000;
 const JOINING_DEVICE = { mac: '00:00:5e:00:53:99', customName: 'Amplifier' };
 
 describe('a poll', () => {
@@ -96,6 +97,17 @@ describe('during an interaction', () => {
     await advancePoll();
 
     fireListEvents('touchEnd');
+    await advancePoll();
+
+    expect(listDeviceNames()).toContain('Amplifier');
+  });
+
+  it('applies the deferred change after a timeout when the end of a drag is lost', async () => {
+    const { gateway } = await renderDevices();
+    fireListEvents('touchStart', 'scrollBeginDrag');
+    gateway.controls.joinDevice(JOINING_DEVICE);
+
+    await advanceTime(GESTURE_TIMEOUT_MS);
     await advancePoll();
 
     expect(listDeviceNames()).toContain('Amplifier');
