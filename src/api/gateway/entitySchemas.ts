@@ -18,11 +18,14 @@ export const infoSchema = getInfoResponse.extend({
   requesterMac: z.string().transform(normalizeMac).nullable(),
 });
 
-export const deviceSchema = getDevicesResponseItem.extend({
-  mac: macSchema,
-  // Newer firmware may know more categories than the app does.
-  category: getDevicesResponseItem.shape.category.catch('unknown'),
-});
+// Compiled, because every poll validates the whole device list.
+export const deviceSchema = z.compile(
+  getDevicesResponseItem.extend({
+    mac: macSchema,
+    // Newer firmware may know more categories than the app does.
+    category: getDevicesResponseItem.shape.category.catch('unknown'),
+  }),
+);
 
 export const profileSchema = getProfilesResponseItem.extend({
   deviceMacs: createListSchema(macSchema),
@@ -39,7 +42,9 @@ export const usageReportSchema = getUsageResponse.extend({
   ),
 });
 
-export const securityEventSchema = getSecurityEventsResponseItem.extend({ mac: macSchema });
+export const securityEventSchema = z.compile(
+  getSecurityEventsResponseItem.extend({ mac: macSchema }),
+);
 
 /** Validates the items one by one and drops the invalid ones, so that they hide no others. */
 export function createListSchema<Item>(itemSchema: z.ZodType<Item>) {
