@@ -1,0 +1,30 @@
+import { screen, within } from '@testing-library/react-native';
+
+import { FakeGateway } from '../../dev/gateway/FakeGateway';
+import { advanceTime, fillField, pressButton, renderHome } from './renderApp';
+
+const POLL_INTERVAL_MS = 2_000;
+
+/** Opens the device named `name` from the map. `arrangeGateway` receives the gateway's controls. */
+export async function renderDeviceDetail(name, arrangeGateway) {
+  const gateway = new FakeGateway();
+  arrangeGateway?.(gateway.controls);
+  const app = await renderHome({ gateway });
+  await pressButton(app.user, new RegExp(`^${name},`));
+  return { ...app, controls: gateway.controls };
+}
+
+export function advanceToNextPoll() {
+  return advanceTime(POLL_INTERVAL_MS);
+}
+
+export async function submitDeviceName(user, name) {
+  await pressButton(user, 'Rename');
+  await fillField(user, 'Device name', name);
+  await pressButton(user, 'Save');
+}
+
+/** Queries scoped to the sheet with this title. */
+export function getSheet(title) {
+  return within(screen.getByLabelText(title));
+}
