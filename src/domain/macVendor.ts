@@ -1,7 +1,7 @@
 import { isPrivateMac, normalizeMac } from './macAddress';
 
-/** MA-S, MA-M and MA-L assignments, in hex digits. The longest match applies. */
-const PREFIX_LENGTHS = [9, 7, 6];
+/** MA-M and MA-L assignments, in hex digits. The longest match applies. */
+const PREFIX_LENGTHS = [7, 6];
 
 let vendorByPrefix: Map<string, string> | undefined;
 

@@ -28,7 +28,6 @@ describe('findVendor', () => {
   it.each([
     ['4c:6e:44:01:23:45', 'Quasonix'],
     ['4c:6e:44:d1:23:45', '1Home'],
-    ['8c:1f:64:eb:41:23', '1Finity'],
   ])('maps %s in a subdivided block to %s', (mac, expected) => {
     expect(findVendor(mac)).toBe(expected);
   });
@@ -36,18 +35,19 @@ describe('findVendor', () => {
   it('prefers the longest matching prefix', () => {
     jest.isolateModules(() => {
       jest.doMock('@/domain/generated/macVendors.json', () => ({
-        blocks: ['MA-L\t001122\nMA-M\t0011223\nMA-S\t001122334'],
+        blocks: ['MA-L\t001122\nMA-M\t0011223'],
       }));
       const isolatedModule = jest.requireActual('@/domain/macVendor');
-      const macs = ['00:11:22:33:44:55', '00:11:22:30:44:55', '00:11:22:03:44:55'];
+      const macs = ['00:11:22:33:44:55', '00:11:22:03:44:55'];
 
-      expect(macs.map(isolatedModule.findVendor)).toEqual(['MA-S', 'MA-M', 'MA-L']);
+      expect(macs.map(isolatedModule.findVendor)).toEqual(['MA-M', 'MA-L']);
     });
   });
 
   it.each([
     ['a prefix registered as "Private"', '10:00:00:12:34:56'],
     ['an unassigned part of a block that the IEEE subdivides', '4c:6e:44:f1:23:45'],
+    ['an MA-S block, which the table omits', '8c:1f:64:eb:41:23'],
     ['a private address', 'da:a1:19:12:34:56'],
     ['a private address whose prefix is in the registry', '02:07:01:12:34:56'],
     ['an incomplete address', 'b8:27:eb'],
