@@ -59,11 +59,15 @@ test('node problems', async ({ app, page, gateway, saveScreenshot }) => {
 
   await app.pressButton('Restart');
   await app.pressButton('Restart gateway');
+  await app.getText('Living room').scrollIntoViewIfNeeded();
   await saveScreenshot('node-gateway-restarting');
   gateway.controls.setReachable(false);
   await app.pressButton('Back');
   await saveScreenshot('map-restarting');
+  await app.openTab('Security');
+  await saveScreenshot('security-restarting');
 
+  await app.openTab('Map');
   await app.pressButton(/^Living room, /);
   await page.clock.setFixedTime(Date.now() + WAIT_TIMEOUT_MS);
   await expect(app.getText("Your gateway hasn't come back yet")).toBeVisible();

@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import type { MeshNode } from '@/api/gateway/generated/types';
 import type { LinkQuality } from '@/domain/signal';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useNetwork } from '@/hooks/useNetwork';
 import { formatSignal, joinDetails } from '@/i18n/formatters';
 import { selectIsLive } from '@/store/network/selectors';
@@ -42,7 +43,9 @@ export function BackhaulCard({ link, linkQuality, title, advice }: BackhaulCardP
   const { t } = useTranslation();
   const { formatCount } = useFormatters();
   const isLive = useNetwork(selectIsLive);
+  const isCompact = useIsCompactLayout();
   const isConnected = linkQuality !== 'offline';
+  const hasLiveBadge = isLive && isConnected && !isCompact;
   const signalDbm = MEASURED_QUALITIES.includes(linkQuality) ? link.signalDbm : null;
   const uplinkMbps = isConnected ? link.uplinkMbps : null;
   return (
@@ -55,7 +58,7 @@ export function BackhaulCard({ link, linkQuality, title, advice }: BackhaulCardP
           signalDbm !== null && formatSignal(signalDbm),
           uplinkMbps !== null && t('format.rate', { rate: formatCount(uplinkMbps) }),
         )}
-        badge={isLive && isConnected && <Pill hasDot color="accent" label={t('network.live')} />}
+        badge={hasLiveBadge && <Pill hasDot color="accent" label={t('network.live')} />}
       />
       {linkQuality !== 'wired' && <SignalScale signalDbm={signalDbm} />}
       {advice !== undefined && (

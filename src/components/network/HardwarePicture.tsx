@@ -36,7 +36,7 @@ export function HardwarePicture({ role, size, ledColor = 'ledOnline' }: Hardware
           rx={casing.width * 0.64}
           ry={6}
           fill={colors.black}
-          opacity={0.25}
+          opacity={0.15}
         />
         <Rect
           {...casing}

@@ -8,8 +8,8 @@ export const extender = {
     dismiss: 'Keep going',
   },
   model: {
-    title: 'Which extender do you have?',
-    message: 'The model is on the label underneath it.',
+    title: 'Choose your extender',
+    message: 'Its model is on the label underneath.',
     picture: 'Two extenders and the label that names the model',
     supported: 'Supported',
     notListed: "My model isn't listed",
@@ -86,7 +86,7 @@ export const extender = {
   },
   room: {
     title: 'Which room is it in?',
-    message: "That's the name you'll see on your map.",
+    message: "You'll see this name on your map.",
     picture: 'The extender at work in a room',
     label: 'Room name',
     placeholder: 'Type a name or pick one below',

@@ -14,6 +14,7 @@ import { Section } from '@/components/ui/Section';
 import { getDisplayName, sortDevicesByName } from '@/domain/device';
 import { isClientOfNode } from '@/domain/nodeDetail';
 import { getDeviceLinkQuality } from '@/domain/signal';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useNetwork } from '@/hooks/useNetwork';
 import { joinDetails } from '@/i18n/formatters';
 import { selectDevices } from '@/store/network/selectors';
@@ -25,6 +26,7 @@ const MAX_ROW_COUNT = 8;
 export function ClientsSection({ node, isLive }: NodeDetail) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isCompact = useIsCompactLayout();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const nodeIds = useNetwork((state) => state.nodes.map(({ id }) => id));
   const isClient = (device: ClientDevice) => isClientOfNode(device, node, nodeIds);
@@ -71,7 +73,7 @@ export function ClientsSection({ node, isLive }: NodeDetail) {
             <ListRow
               key={mac}
               {...rowProps}
-              badge={isLive && <SignalMeter linkQuality={linkQuality} />}
+              badge={isLive && !isCompact && <SignalMeter linkQuality={linkQuality} />}
               onPress={() => openDevice(mac)}
             />
           ))}

@@ -8,6 +8,7 @@ import { FAMILY_NODE_IDS } from '../../../dev/gateway/scenarios/familyIds';
 import {
   advanceTime,
   fillField,
+  openTab,
   pressButton,
   renderHome,
   suspendApp,
@@ -153,6 +154,15 @@ describe('restart', () => {
     expect(screen.getByText('Restarting your gateway')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /^Living room, Restarting/ })).toBeOnTheScreen();
     expect(screen.queryByText(/Not connected|Join your home Wi-Fi/)).not.toBeOnTheScreen();
+  });
+
+  it('shows a gateway restart in place of content that has never loaded', async () => {
+    const { user } = await renderRestart('Living room', 'gateway');
+    await pressButton(user, 'Back');
+
+    await openTab(user, 'Security');
+
+    expect(screen.getByRole('header', { name: 'Restarting your gateway' })).toBeOnTheScreen();
   });
 
   it('gives advice when the gateway is not back by the deadline', async () => {
