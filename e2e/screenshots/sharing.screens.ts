@@ -59,6 +59,7 @@ test('guest access @main', async ({ app, page, gateway, saveScreenshot }) => {
   await saveScreenshot('guest-longest-credentials');
 
   await app.pressButton('Edit network name');
+  await saveScreenshot('guest-name');
   await page.getByRole('textbox', { name: 'Network name' }).fill('Maple House');
   await saveScreenshot('guest-name-error');
 });

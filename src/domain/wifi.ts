@@ -27,7 +27,7 @@ export function countSsidBytes(ssid: string): number {
 
 /** The length is counted in UTF-8 bytes. Leading and trailing spaces are part of `ssid`. */
 export function validateSsid(ssid: string): SsidError | null {
-  if (ssid === '') return 'empty';
+  if (ssid.trim() === '') return 'empty';
   return countSsidBytes(ssid) > MAX_SSID_BYTE_COUNT ? 'too_long' : null;
 }
 

@@ -16,6 +16,7 @@ describe('validateSsid', () => {
     ['eight emoji', '🏠'.repeat(8), null],
     ['a curly apostrophe', 'Maya’s Wi-Fi', null],
     ['no text', '', 'empty'],
+    ['only spaces', '  ', 'empty'],
     ['33 bytes', 'a'.repeat(33), 'too_long'],
     ['nine emoji', '🏠'.repeat(9), 'too_long'],
     ['32 bytes and a trailing space', `${'a'.repeat(32)} `, 'too_long'],

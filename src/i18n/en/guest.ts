@@ -14,7 +14,7 @@ export const guest = {
   shareMessage: 'Join my guest Wi-Fi.\nNetwork: {{ssid}}\nPassword: {{password}}',
   invitation: {
     title: 'Having people over?',
-    message: 'Give them their own Wi-Fi and a code to scan, and keep your password to yourself.',
+    message: 'Give them their own Wi-Fi and a code to scan.',
   },
   qrCode: {
     ready: 'Guests scan this with their camera to join.',

@@ -25,7 +25,10 @@ import { GuestStatusCard } from './GuestStatusCard';
 import { selectGuestView } from './guestView';
 import { InvitationCard } from './InvitationCard';
 
-const POLLING_PLAN: PollingPlan = { ...DEFAULT_POLLING_PLAN, resources: ['devices', 'guest'] };
+const POLLING_PLAN: PollingPlan = {
+  ...DEFAULT_POLLING_PLAN,
+  resources: [...DEFAULT_POLLING_PLAN.resources, 'guest'],
+};
 
 export function GuestAccessScreen() {
   const { t } = useTranslation();

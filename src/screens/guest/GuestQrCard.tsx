@@ -13,7 +13,7 @@ import { Pill } from '@/components/ui/Pill';
 import { radius } from '@/design-system/radius';
 import { useColors } from '@/design-system/useColors';
 
-const QR_CODE_SIZE = 216;
+const QR_CODE_SIZE = 196;
 
 interface GuestQrCardProps {
   /** Null while a change is unsaved. A placeholder of the same size then keeps the layout. */
@@ -25,7 +25,7 @@ export function GuestQrCard({ credentials, guestCount }: GuestQrCardProps) {
   const { t } = useTranslation();
   const backgroundColor = useColors().surfaceRaised;
   return (
-    <Card style={layoutStyles.centered}>
+    <Card style={[layoutStyles.centered, layoutStyles.compactStack]}>
       <View style={[layoutStyles.centered, styles.codeArea, { backgroundColor }]}>
         {credentials ? (
           <WifiQrCode credentials={credentials} size={QR_CODE_SIZE} />

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import { OrbitIllustration } from '@/components/ui/OrbitIllustration';
 
 const SATELLITES = [{ icon: Smartphone }, { icon: Laptop }, { icon: Tablet }];
@@ -15,8 +16,8 @@ const SATELLITES = [{ icon: Smartphone }, { icon: Laptop }, { icon: Tablet }];
 export function InvitationCard() {
   const { t } = useTranslation();
   return (
-    <Card>
-      <OrbitIllustration icon={Wifi} satellites={SATELLITES} size={150} />
+    <Card style={layoutStyles.compactStack}>
+      <OrbitIllustration icon={Wifi} satellites={SATELLITES} size={140} />
       <View>
         <AppText variant="rowTitle" isCentered>
           {t('guest.invitation.title')}

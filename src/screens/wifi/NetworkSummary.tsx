@@ -24,7 +24,7 @@ export function NetworkSummary({ ssid, updatedAt }: NetworkSummaryProps) {
   return (
     <IllustratedHeading
       illustration={
-        <OrbitIllustration icon={Wifi} color={color} satellites={SATELLITES} size={180} />
+        <OrbitIllustration icon={Wifi} color={color} satellites={SATELLITES} size={168} />
       }
       title={ssid}
       message={updatedAt && t('wifi.lastChanged', { time: formatTimestamp(updatedAt) })}

@@ -43,7 +43,7 @@ export function RejoinGuide({ change, onNotSaved }: RejoinGuideProps) {
       {status === 'rejoined' ? (
         <>
           <Card>
-            <WifiQrCode credentials={credentials} size={190} />
+            <WifiQrCode credentials={credentials} size={152} />
           </Card>
           {hasProfiles && <Notice icon={Users} message={t('wifi.rejoin.checkProfiles')} />}
         </>

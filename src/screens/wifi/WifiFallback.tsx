@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { ConnectionFallback } from '@/components/network/ConnectionFallback';
 import { ConnectionNotice } from '@/components/network/ConnectionNotice';
 import { WifiCredentialsCard } from '@/components/network/WifiCredentialsCard';
 import { ErrorState } from '@/components/ui/ErrorState';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import { SkeletonBlock } from '@/components/ui/SkeletonBlock';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { radius } from '@/design-system/radius';
@@ -43,7 +45,11 @@ export function WifiFallback({ hasReadFailed, onRetry }: WifiFallbackProps) {
   }
   return (
     <ConnectionFallback>
-      <SkeletonBlock height={220} borderRadius={radius.card} />
+      <View style={[layoutStyles.centered, layoutStyles.stack]}>
+        <SkeletonBlock width={168} height={168} borderRadius={radius.round} />
+        <SkeletonBlock width="40%" height={24} />
+        <SkeletonBlock width="60%" height={14} />
+      </View>
       <SkeletonBlock width="30%" height={14} />
       <SkeletonBlock height={48} />
       <SkeletonBlock width="30%" height={14} />

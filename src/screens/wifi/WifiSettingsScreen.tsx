@@ -13,7 +13,10 @@ import { WifiForm } from './WifiForm';
 import { WifiLayout } from './WifiLayout';
 
 /** The form validates the name against the guest network's. */
-const POLLING_PLAN: PollingPlan = { ...DEFAULT_POLLING_PLAN, resources: ['devices', 'guest'] };
+const POLLING_PLAN: PollingPlan = {
+  ...DEFAULT_POLLING_PLAN,
+  resources: [...DEFAULT_POLLING_PLAN.resources, 'guest'],
+};
 
 export function WifiSettingsScreen() {
   const { gateway } = useRuntime().services;
