@@ -13,6 +13,8 @@ import { Touchable } from './Touchable';
 const THUMB_SIZE = 27;
 const THUMB_TRAVEL = 20;
 const TRACK_PADDING = 2;
+/** Gives the track a contrast of at least 3:1 against a card in both themes. */
+const OFF_TRACK_OPACITY = 0.7;
 
 interface ToggleProps {
   /** Read by screen readers. */
@@ -26,7 +28,7 @@ interface ToggleProps {
 export function Toggle({ label, isOn, onChange, isDisabled }: ToggleProps) {
   const colors = useColors();
   const { haptics } = useRuntime().services;
-  const trackColor = isOn ? colors.accent : createTint(colors.textSecondary, 0.55);
+  const trackColor = isOn ? colors.accent : createTint(colors.textSecondary, OFF_TRACK_OPACITY);
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: durationMs.fast }) }],
   }));

@@ -3,7 +3,7 @@ export const guest = {
   toggle: 'Guest Wi-Fi',
   on: 'Guest Wi-Fi is on',
   off: 'Guest Wi-Fi is off',
-  offSummary: 'Nobody can join it',
+  offSummary: 'Nobody can join',
   unlimitedSummary: 'Until you turn it off',
   timeLeft: '{{duration}} left · ends {{time}}',
   guestCount_zero: 'No guests connected',
@@ -14,10 +14,10 @@ export const guest = {
   shareMessage: 'Join my guest Wi-Fi.\nNetwork: {{ssid}}\nPassword: {{password}}',
   invitation: {
     title: 'Having people over?',
-    message: 'Give them their own Wi-Fi and a code to scan.',
+    message: 'Give them a Wi-Fi network of their own.',
   },
   qrCode: {
-    ready: 'Guests scan this with their camera to join.',
+    ready: 'Guests point their camera here to join.',
     unsaved: 'The code appears once your change is saved.',
   },
   name: {

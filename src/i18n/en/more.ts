@@ -42,7 +42,7 @@ export const more = {
   diagnostics: {
     title: 'Send diagnostics',
     summary: 'Helps support find a problem',
-    lastReference: 'Sent · Reference {{reference}}',
+    lastReference: 'Reference {{reference}}',
     subtitle: 'This is what support will receive.',
     app: 'App',
     phone: 'Phone system',

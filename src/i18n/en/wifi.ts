@@ -1,7 +1,7 @@
 export const wifi = {
   title: 'Wi-Fi settings',
   name: 'Network name',
-  nameHint: 'What people see in their list of Wi-Fi networks.',
+  nameHint: 'How it appears in Wi-Fi lists.',
   password: 'Password',
   previousPassword: 'Previous password',
   passwordHint: 'At least {{minLength}} characters. Capital letters matter.',
@@ -57,7 +57,7 @@ export const wifi = {
   rejoin: {
     waiting: {
       title: 'Now rejoin your Wi-Fi',
-      message: "It's restarting and will be back in a moment.",
+      message: 'It restarts, then uses these details.',
     },
     timed_out: {
       title: 'Not reconnected yet',
@@ -67,22 +67,29 @@ export const wifi = {
       title: 'Your Wi-Fi is updated',
       message: 'This phone is connected. On other devices, scan the code or enter the new details.',
     },
-    progress: 'Waiting for this phone',
-    secondsLeft: '{{seconds}} s left',
-    lastCheck: 'Checking…',
+    progress: {
+      title: 'Waiting for this phone',
+      message: 'Trellis notices as soon as you rejoin.',
+    },
     steps: {
-      copy: 'Copy the password.',
-      openWifiIos: 'Open Settings, go to its main page and tap Wi-Fi.',
-      openWifiAndroid: 'Swipe down from the top of the screen, then touch and hold the Wi-Fi icon.',
-      join: 'Join “{{ssid}}”, then come back here.',
+      copy: { title: '1. Copy the password', subtitle: 'Paste it when your phone asks.' },
+      openSettings: { title: '2. Open Settings', subtitle: 'Tap Wi-Fi on its main page.' },
+      openQuickSettings: {
+        title: '2. Swipe down from the top',
+        subtitle: 'Touch and hold Wi-Fi or Internet.',
+      },
+      join: { title: '3. Join “{{ssid}}”', subtitle: 'Then come back to Trellis.' },
+      forget: { title: 'Password refused?', subtitle: 'Forget “{{ssid}}”, then join it again.' },
+      moveCloser: {
+        title: 'Move closer to your gateway',
+        subtitle: 'Turning off mobile data can help too.',
+      },
+      oldNetwork: {
+        title: 'Try your old details',
+        subtitle: 'The change may not have been saved.',
+      },
     },
-    help: {
-      forget: 'Password refused? Forget “{{ssid}}” in your Wi-Fi settings, then join it again.',
-      oldNetwork:
-        'If your old details still work, join with those and Trellis will check what was saved.',
-      moveCloser: 'Move closer to your gateway and turn off mobile data.',
-    },
-    copyPassword: 'Copy Wi-Fi password',
+    copyPassword: 'Copy the password',
     keepWaiting: 'Keep waiting',
     checkProfiles:
       'Phones and tablets may come back as new devices. Check that each is in its profile.',

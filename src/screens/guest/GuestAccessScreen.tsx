@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { ConnectionFallback } from '@/components/network/ConnectionFallback';
 import { ConnectionNotice } from '@/components/network/ConnectionNotice';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { SkeletonBlock } from '@/components/ui/SkeletonBlock';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { StackHeader } from '@/components/ui/StackHeader';
-import { radius } from '@/design-system/radius';
 import { useNetwork } from '@/hooks/useNetwork';
 import { usePolling } from '@/hooks/usePolling';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -56,7 +56,9 @@ export function GuestAccessScreen() {
       <ScrollScreen header={header} onRefresh={refreshNetwork}>
         <ConnectionFallback>
           <SkeletonRows rowCount={1} />
-          <SkeletonBlock height={270} borderRadius={radius.card} />
+          <Card>
+            <SkeletonBlock height={220} />
+          </Card>
           <SkeletonRows rowCount={2} />
         </ConnectionFallback>
       </ScrollScreen>

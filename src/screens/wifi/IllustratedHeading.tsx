@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { layoutStyles } from '@/components/ui/layoutStyles';
 import { spacing } from '@/design-system/spacing';
 
 /** On a shorter screen the illustration would push the credentials out of view. */
@@ -18,9 +17,7 @@ export function IllustratedHeading({ illustration, title, message }: Illustrated
   const { height, fontScale } = useWindowDimensions();
   return (
     <>
-      {height / fontScale >= ILLUSTRATION_MIN_SCREEN_HEIGHT && (
-        <View style={layoutStyles.centered}>{illustration}</View>
-      )}
+      {height / fontScale >= ILLUSTRATION_MIN_SCREEN_HEIGHT && illustration}
       <View style={styles.titles}>
         <AppText accessibilityRole="header" variant="heading" isCentered>
           {title}

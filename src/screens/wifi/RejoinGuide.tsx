@@ -1,6 +1,8 @@
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 
+import { CountdownCard } from '@/components/network/CountdownCard';
 import { WifiCredentialsCard } from '@/components/network/WifiCredentialsCard';
 import { WifiQrCode } from '@/components/network/WifiQrCode';
 import { Card } from '@/components/ui/Card';
@@ -11,9 +13,8 @@ import type { WifiChange } from '@/store/actions/wifiActions';
 import { RejoinActions } from './RejoinActions';
 import { RejoinExitGuard } from './RejoinExitGuard';
 import { RejoinHeading } from './RejoinHeading';
-import { RejoinProgress } from './RejoinProgress';
 import { RejoinSteps } from './RejoinSteps';
-import { useRejoinStatus } from './useRejoinStatus';
+import { REJOIN_TIMEOUT_MS, useRejoinStatus } from './useRejoinStatus';
 import { WifiLayout } from './WifiLayout';
 
 interface RejoinGuideProps {
@@ -38,7 +39,6 @@ export function RejoinGuide({ change, onNotSaved }: RejoinGuideProps) {
       }
     >
       <RejoinHeading status={status} />
-      {status === 'waiting' && <RejoinProgress deadlineMs={deadlineMs} />}
       <WifiCredentialsCard {...credentials} />
       {status === 'rejoined' ? (
         <>
@@ -52,6 +52,16 @@ export function RejoinGuide({ change, onNotSaved }: RejoinGuideProps) {
           <RejoinSteps ssid={credentials.ssid} hasTimedOut={status === 'timed_out'} />
           <RejoinExitGuard />
         </>
+      )}
+      {status === 'waiting' && (
+        <CountdownCard
+          icon={Smartphone}
+          color="accent"
+          title={t('wifi.rejoin.progress.title')}
+          message={t('wifi.rejoin.progress.message')}
+          deadlineMs={deadlineMs}
+          durationMs={REJOIN_TIMEOUT_MS}
+        />
       )}
     </WifiLayout>
   );

@@ -9,8 +9,8 @@ import { IllustratedHeading } from './IllustratedHeading';
 import type { RejoinStatus } from './useRejoinStatus';
 
 const ILLUSTRATIONS = {
-  waiting: <HardwareIllustration isPulsing role="gateway" size={140} />,
-  timed_out: <HardwareIllustration role="gateway" size={140} ledColor="ledAttention" />,
+  waiting: null,
+  timed_out: <HardwareIllustration role="gateway" size={132} ledColor="ledAttention" />,
   rejoined: <OrbitIllustration icon={Check} size={96} />,
 };
 

@@ -1,13 +1,26 @@
+import Copy from 'lucide-react-native/icons/copy';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Move from 'lucide-react-native/icons/move';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Settings from 'lucide-react-native/icons/settings';
+import Wifi from 'lucide-react-native/icons/wifi';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
-import { layoutStyles } from '@/components/ui/layoutStyles';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
 
-const OPEN_WIFI_STEP = Platform.OS === 'android' ? 'steps.openWifiAndroid' : 'steps.openWifiIos';
-const REJOIN_STEPS = ['steps.copy', OPEN_WIFI_STEP, 'steps.join'] as const;
-const TROUBLESHOOTING_STEPS = ['help.forget', 'help.moveCloser', 'help.oldNetwork'] as const;
+const REJOIN_STEPS = [
+  { name: 'copy', icon: Copy },
+  { name: Platform.OS === 'android' ? 'openQuickSettings' : 'openSettings', icon: Settings },
+  { name: 'join', icon: Wifi },
+] as const;
+
+const TROUBLESHOOTING_STEPS = [
+  { name: 'forget', icon: KeyRound },
+  { name: 'moveCloser', icon: Move },
+  { name: 'oldNetwork', icon: RotateCcw },
+] as const;
 
 interface RejoinStepsProps {
   ssid: string;
@@ -18,19 +31,16 @@ export function RejoinSteps({ ssid, hasTimedOut }: RejoinStepsProps) {
   const { t } = useTranslation();
   const steps = hasTimedOut ? TROUBLESHOOTING_STEPS : REJOIN_STEPS;
   return (
-    <Card>
-      {steps.map((step, index) => (
-        <View key={step} accessible style={[layoutStyles.row, styles.step]}>
-          <AppText variant="rowTitle" color={hasTimedOut ? 'warning' : 'accent'} isTabular>
-            {index + 1}
-          </AppText>
-          <AppText style={layoutStyles.fill}>{t(`wifi.rejoin.${step}`, { ssid })}</AppText>
-        </View>
+    <ListCard>
+      {steps.map(({ name, icon }) => (
+        <ListRow
+          key={name}
+          icon={icon}
+          iconColor="info"
+          title={t(`wifi.rejoin.steps.${name}.title`, { ssid })}
+          subtitle={t(`wifi.rejoin.steps.${name}.subtitle`, { ssid })}
+        />
       ))}
-    </Card>
+    </ListCard>
   );
 }
-
-const styles = StyleSheet.create({
-  step: { alignItems: 'baseline' },
-});

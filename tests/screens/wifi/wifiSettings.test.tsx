@@ -120,7 +120,7 @@ describe('after saving', () => {
     const { phone, user } = await renderMore(ENTRY_NAME);
     await saveCredentials(user);
 
-    await pressButton(user, 'Copy Wi-Fi password');
+    await pressButton(user, 'Copy the password');
 
     expect(phone.system.copyText).toHaveBeenCalledWith(NEW_PASSWORD);
   });
