@@ -10,8 +10,6 @@ interface ReadResult<Data> {
   key: string;
   data?: Data;
   error?: unknown;
-  /** True once a read for `key` has succeeded. */
-  hasLoaded?: boolean;
 }
 
 /**
@@ -29,7 +27,7 @@ export function useGatewayRead<Data>(key: string, readData: () => Promise<Data>)
     latestRequestId.current += 1;
     const requestId = latestRequestId.current;
     const outcome = await readData().then(
-      (data) => ({ data, error: undefined, hasLoaded: true }),
+      (data) => ({ data, error: undefined }),
       (error: unknown) => ({ error }),
     );
     if (outcome.error) errorLog.recordError('gateway', outcome.error);
@@ -48,10 +46,6 @@ export function useGatewayRead<Data>(key: string, readData: () => Promise<Data>)
     if (isFocused && isLive) void loadData();
   }, [key, isFocused, isLive]);
 
-  const {
-    data,
-    error,
-    hasLoaded = false,
-  }: ReadResult<Data> = result.key === key ? result : { key };
-  return { data, error, hasLoaded, reloadData };
+  const { data, error }: ReadResult<Data> = result.key === key ? result : { key };
+  return { data, error, reloadData };
 }

@@ -5,7 +5,7 @@ import Network from 'lucide-react-native/icons/network';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -29,7 +29,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const colors = useColors();
   return (
     <View
-      accessibilityRole="tablist"
+      // iOS has no trait for `tablist`, and Android throws on `tabbar`.
+      accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'}
       style={[
         styles.bar,
         {

@@ -1,4 +1,5 @@
-import { loadSecurityEvents, loadUsage, startSpeedTest } from '@/store/actions/reportActions';
+import { loadSecurityEvents, loadUsage } from '@/store/actions/reportActions';
+import { startSpeedTest } from '@/store/actions/speedTestActions';
 
 import { startTestRuntime } from '../support/testRuntime';
 

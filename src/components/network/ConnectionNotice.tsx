@@ -10,20 +10,27 @@ import { MIN_TOUCH_SIZE, spacing } from '@/design-system/spacing';
 import { useColors } from '@/design-system/useColors';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNetwork } from '@/hooks/useNetwork';
-import type { ConnectionStatus } from '@/store/network/NetworkStore';
+import type { ConnectionStatus, OnDemandResource } from '@/store/network/NetworkStore';
 import { selectIsLive } from '@/store/network/selectors';
 
 import { IconButton } from '../ui/IconButton';
 import { Notice } from '../ui/Notice';
 import { useConnectionProblem } from './useConnectionProblem';
 
+interface ConnectionNoticeProps extends Pick<ViewProps, 'style'> {
+  /** The content whose time is shown. By default, the device list. */
+  resource?: OnDemandResource;
+}
+
 /** "Last updated hh:mm" above cached content. It renders nothing while the gateway is live. */
-export function ConnectionNotice({ style }: Pick<ViewProps, 'style'>) {
+export function ConnectionNotice({ resource, style }: ConnectionNoticeProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const { formatTimestamp } = useFormatters();
   const problem = useConnectionProblem();
-  const updatedAtMs = useNetwork((state) => (selectIsLive(state) ? null : state.updatedAtMs));
+  const updatedAtMs = useNetwork((state) =>
+    selectIsLive(state) ? null : ((resource && state.loadedAtMs[resource]) ?? state.updatedAtMs),
+  );
   const [isRetrying, setIsRetrying] = useState(false);
 
   async function retryConnection() {

@@ -4,7 +4,7 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useLayoutEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -46,7 +46,9 @@ export function SheetFrame({ onClose, isTall = false, children }: SheetFrameProp
     };
   }, [overlay]);
 
-  useEffect(() => services.system.subscribeToBackButton(onClose), [services, onClose]);
+  // The latest subscriber receives the press, so a sheet below another must not subscribe again.
+  const handleBackButton = useEffectEvent(onClose);
+  useEffect(() => services.system.subscribeToBackButton(() => handleBackButton()), [services]);
 
   return (
     <BottomSheetModal

@@ -10,7 +10,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Toggle } from '@/components/ui/Toggle';
 import { useNetwork } from '@/hooks/useNetwork';
 import { useRuntime } from '@/hooks/useRuntime';
-import { setProtection } from '@/store/actions/reportActions';
+import { setProtection } from '@/store/actions/protectionActions';
 import { selectIsLive } from '@/store/network/selectors';
 
 export function ProtectionCard() {

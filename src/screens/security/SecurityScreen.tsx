@@ -10,6 +10,7 @@ import { useGatewayRead } from '@/hooks/useGatewayRead';
 import { usePolling } from '@/hooks/usePolling';
 import { useRuntime } from '@/hooks/useRuntime';
 import { loadSecurityEvents } from '@/store/actions/reportActions';
+import { MAX_CACHED_SECURITY_EVENT_COUNT } from '@/store/cache/cacheDocuments';
 
 import { EventList } from './EventList';
 import { NoEventsView } from './NoEventsView';
@@ -22,15 +23,13 @@ export function SecurityScreen() {
   const runtime = useRuntime();
   const refreshNetwork = usePolling();
   const { events, todayStartMs } = useRetainedEvents();
-  const { error, hasLoaded, reloadData } = useGatewayRead('securityEvents', () =>
-    loadSecurityEvents(runtime),
-  );
+  const { error, reloadData } = useGatewayRead('securityEvents', () => loadSecurityEvents(runtime));
 
   const refreshScreen = () => Promise.all([refreshNetwork(), reloadData()]);
   const header = (
     <LargeHeader title={t('common.tabs.Security')} subtitle={t('security.subtitle')} />
   );
-  const notice = <ReportNotice error={error} onRetry={reloadData} />;
+  const notice = <ReportNotice resource="securityEvents" error={error} onRetry={reloadData} />;
 
   if (events === null) {
     return (
@@ -49,7 +48,9 @@ export function SecurityScreen() {
     );
   }
   // Both the cache and the gateway keep only the newest events.
-  const canBeTruncated = !hasLoaded || events.length >= LIST_LIMITS.securityEvents;
+  const canBeTruncated =
+    events.length === MAX_CACHED_SECURITY_EVENT_COUNT ||
+    events.length === LIST_LIMITS.securityEvents;
   return (
     <Screen>
       {header}

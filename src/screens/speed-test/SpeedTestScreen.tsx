@@ -27,7 +27,7 @@ export function SpeedTestScreen() {
     <ScrollScreen header={<StackHeader title={t('speedTest.title')} />} onRefresh={refreshNetwork}>
       {hasContent ? (
         <>
-          <ConnectionNotice />
+          <ConnectionNotice resource="speedTests" />
           {latestTest ? <LatestTest test={latestTest} /> : <FirstTestPrompt />}
           <SpeedHistory timedOutTestId={timedOutTestId} />
         </>

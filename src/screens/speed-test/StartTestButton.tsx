@@ -1,7 +1,7 @@
 import { Button } from '@/components/ui/Button';
 import { useNetwork } from '@/hooks/useNetwork';
 import { useRuntime } from '@/hooks/useRuntime';
-import { startSpeedTest } from '@/store/actions/reportActions';
+import { startSpeedTest } from '@/store/actions/speedTestActions';
 import { selectIsLive } from '@/store/network/selectors';
 
 interface StartTestButtonProps {

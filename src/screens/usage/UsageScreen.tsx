@@ -31,7 +31,7 @@ export function UsageScreen() {
       <UsagePeriodControl period={period} onChange={setPeriod} />
       {report ? (
         <>
-          <ReportNotice error={error} onRetry={reloadData} />
+          <ReportNotice resource={period} error={error} onRetry={reloadData} />
           <UsageReportView key={period} report={report} />
         </>
       ) : (

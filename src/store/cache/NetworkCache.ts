@@ -3,10 +3,13 @@ import type { Services } from '@/platform/Services';
 import type { NetworkStore } from '../network/NetworkStore';
 import { indexDevices, type NetworkSnapshot } from '../network/snapshot';
 import type { PhoneStorage } from '../storage/PhoneStorage';
-import { NETWORK_CACHE_DOCUMENT, REPORTS_CACHE_DOCUMENT } from './cacheDocuments';
+import {
+  MAX_CACHED_SECURITY_EVENT_COUNT,
+  NETWORK_CACHE_DOCUMENT,
+  REPORTS_CACHE_DOCUMENT,
+} from './cacheDocuments';
 
 const SAVE_INTERVAL_MS = 30_000;
-const MAX_CACHED_SECURITY_EVENT_COUNT = 2_000;
 
 /** Persists confirmed gateway state, never a pending change or a password. */
 export class NetworkCache {
@@ -46,6 +49,7 @@ export class NetworkCache {
     this.network.updateState({
       confirmed: this.savedSnapshot,
       updatedAtMs: cachedNetwork.updatedAtMs,
+      loadedAtMs: cachedNetwork.loadedAtMs,
       clockOffsetMs: cachedNetwork.clockOffsetMs,
     });
   }
@@ -56,7 +60,8 @@ export class NetworkCache {
   }
 
   async saveNow(): Promise<void> {
-    const { pairingId, confirmed, updatedAtMs, clockOffsetMs } = this.network.getState();
+    const { pairingId, confirmed, updatedAtMs, loadedAtMs, clockOffsetMs } =
+      this.network.getState();
     const { info, nodes, profiles, guest, speedTests, usageByPeriod, securityEvents } = confirmed;
     if (pairingId === null || info === null || updatedAtMs === null) return;
 
@@ -69,6 +74,7 @@ export class NetworkCache {
       this.storage.writeDocument(NETWORK_CACHE_DOCUMENT, {
         pairingId,
         updatedAtMs,
+        loadedAtMs,
         clockOffsetMs,
         info,
         nodes,

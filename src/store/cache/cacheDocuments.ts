@@ -11,6 +11,7 @@ export const NETWORK_CACHE_DOCUMENT = {
   schema: z.object({
     pairingId: z.string(),
     updatedAtMs: z.number(),
+    loadedAtMs: z.partialRecord(z.string(), z.number()),
     clockOffsetMs: z.number(),
     info: entities.infoSchema,
     nodes: generated.getNodesResponse,
@@ -20,6 +21,8 @@ export const NETWORK_CACHE_DOCUMENT = {
     speedTests: generated.getSpeedTestsResponse.nullable(),
   }),
 };
+
+export const MAX_CACHED_SECURITY_EVENT_COUNT = 2_000;
 
 export const REPORTS_CACHE_DOCUMENT = {
   key: 'trellis.cache.reports',

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { UsagePeriod } from '@/api/gateway/generated/types';
 import type { NodeRestart } from '@/domain/nodeRestart';
 import type { TrafficSample } from '@/domain/traffic';
 import type { Services } from '@/platform/Services';
@@ -21,6 +22,9 @@ export type ConnectionStatus =
   | 'access_denied'
   | 'limit_exceeded';
 
+/** Cached content that only its own screen loads, so it can be older than the device list. */
+export type OnDemandResource = UsagePeriod | 'securityEvents' | 'guest' | 'speedTests';
+
 /** The inherited snapshot fields are what screens show: `confirmed` with `pendingChanges` applied. */
 export interface NetworkState extends NetworkSnapshot {
   /** A response is dropped when this has changed since its request began. */
@@ -32,6 +36,8 @@ export interface NetworkState extends NetworkSnapshot {
   connectionStatus: ConnectionStatus;
   /** The gateway's time at the last successful poll of the device list. */
   updatedAtMs: number | null;
+  /** The gateway's time at the last load of each resource. */
+  loadedAtMs: Partial<Record<OnDemandResource, number>>;
   /** The gateway's clock minus the phone's. */
   clockOffsetMs: number;
   /** The gateway's time at the last update of this state. */
@@ -94,6 +100,7 @@ export class NetworkStore {
       finishedWriteCount: 0,
       connectionStatus: 'connecting',
       updatedAtMs: null,
+      loadedAtMs: {},
       clockOffsetMs: 0,
       now: new Date(this.clock.getTimeMs()),
       trafficHistory: [],

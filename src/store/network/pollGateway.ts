@@ -55,7 +55,7 @@ async function readResources({ gateway, clock }: Services, resources: PolledReso
 
 function storePollResult(network: NetworkStore, result: PollResult, restarts: NodeRestart[]): void {
   const { info, receivedAtMs, nodes, devices, profiles, guest, speedTests } = result;
-  const { confirmed, trafficHistory } = network.getState();
+  const { confirmed, trafficHistory, loadedAtMs } = network.getState();
   const gatewayTimeMs = Date.parse(info.currentTime);
   network.updateState({
     restarts,
@@ -70,6 +70,11 @@ function storePollResult(network: NetworkStore, result: PollResult, restarts: No
       ...(profiles && { profiles: reuseEqualRecords(confirmed.profiles, profiles) }),
       ...(guest && { guest: reuseIfEqual(confirmed.guest, guest) }),
       ...(speedTests && { speedTests: reuseEqualRecords(confirmed.speedTests ?? [], speedTests) }),
+    },
+    loadedAtMs: {
+      ...loadedAtMs,
+      ...(guest && { guest: gatewayTimeMs }),
+      ...(speedTests && { speedTests: gatewayTimeMs }),
     },
     ...(devices && {
       updatedAtMs: gatewayTimeMs,
