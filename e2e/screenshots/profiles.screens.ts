@@ -104,10 +104,14 @@ test('first profile', async ({ app, page, gateway, saveScreenshot }) => {
   await saveScreenshot('profile-new-schedule');
 
   await page.getByRole('radio', { name: 'Homework' }).click();
+  await saveScreenshot('profile-new-schedule-preset');
+
   for (const name of ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday']) {
     await page.getByRole('checkbox', { name }).click();
   }
   await app.pressButton(/^Back on/);
+  await saveScreenshot('profile-new-schedule-time');
+
   await page.getByLabel('Back on', { exact: true }).fill('16:00');
   await saveScreenshot('profile-new-schedule-errors');
 
@@ -121,6 +125,8 @@ test('device picker, conflicts and deletion', async ({ app, page, gateway, saveS
   await app.openTab('Profiles');
   await app.pressButton(/^Maya,/);
   await app.pressButton('Choose devices');
+  await saveScreenshot('profile-edit-picker-all');
+
   await page.getByPlaceholder('Search name, make or address').fill('Apple');
   await page.getByRole('checkbox', { name: /^iPad/ }).click();
   await page.getByRole('checkbox', { name: /^My iPhone/ }).click();
@@ -143,6 +149,36 @@ test('device picker, conflicts and deletion', async ({ app, page, gateway, saveS
   gateway.controls.removeProfile(maya);
   await expect(app.getText('This profile was deleted')).toBeVisible();
   await saveScreenshot('profile-edit-missing');
+});
+
+test('limits, saving and a deleted draft', async ({ app, page, gateway, saveScreenshot }) => {
+  const { controls } = gateway;
+  controls.updateProfile(maya, {
+    deviceMacs: Object.values(FAMILY_MACS),
+    schedules: Array.from({ length: 10 }, (_, index) => ({
+      id: `lesson-${index}`,
+      name: `Lesson ${index + 1}`,
+      days: [index % 7],
+      start: `1${index}:00`,
+      end: `1${index}:45`,
+      action: 'block',
+    })),
+  });
+  await app.openHome();
+  await app.openTab('Profiles');
+  await app.pressButton(/^Maya,/);
+  await app.pressButton('Add schedule');
+  await saveScreenshot('profile-edit-schedule-limit');
+
+  await page.getByRole('radio', { name: 'Child' }).click();
+  await app.getText('Delete profile').scrollIntoViewIfNeeded();
+  controls.setWriteDelay(3_000);
+  controls.removeProfile(maya);
+  await app.pressButton('Save');
+  await saveScreenshot('profile-edit-saving');
+
+  await expect(page.getByRole('dialog', { name: 'Deleted on another phone' })).toBeVisible();
+  await saveScreenshot('profile-edit-deleted');
 });
 
 test('first load of profiles', async ({ app, gateway, saveScreenshot }) => {

@@ -5,7 +5,7 @@ import { NO_PAUSE } from '@/domain/access';
 import { summarizeAccess } from '@/domain/accessSummary';
 import { BONUS_LOOKAHEAD_HOURS, getBonusOffer } from '@/domain/bonusTime';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useHomeTimeLabel } from '@/hooks/useHomeTimeLabel';
+import { useIsPhoneOnHomeTime } from '@/hooks/useIsPhoneOnHomeTime';
 import { useNetwork } from '@/hooks/useNetwork';
 import { useRuntime } from '@/hooks/useRuntime';
 import { endBonusTime, grantBonusTime } from '@/store/actions/profileActions';
@@ -28,7 +28,7 @@ export function BonusSheet({ profileId, onClose }: BonusSheetProps) {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const { formatLabelledHomeTime, formatTimeOfDay } = useFormatters();
-  const labelHomeTime = useHomeTimeLabel();
+  const isPhoneOnHomeTime = useIsPhoneOnHomeTime();
   const isLive = useNetwork(selectIsLive);
   const profile = useNetwork((state) => selectProfile(state, profileId));
   const now = useNetwork((state) => state.now);
@@ -44,7 +44,8 @@ export function BonusSheet({ profileId, onClose }: BonusSheetProps) {
   function describeSchedule() {
     if (!('schedule' in offer)) return undefined;
     if (status === 'schedule') {
-      const time = labelHomeTime(formatTimeOfDay(offer.schedule.start));
+      const start = formatTimeOfDay(offer.schedule.start);
+      const time = isPhoneOnHomeTime ? start : t('format.homeTime', { time: start });
       return t('profiles.bonus.started', { schedule, time });
     }
     const time = formatLabelledHomeTime(offer.blocksAt, now);

@@ -9,6 +9,7 @@ import type { Pause } from '@/api/gateway/GatewayClient';
 import type { Profile } from '@/api/gateway/generated/types';
 import { spacing } from '@/design-system/spacing';
 import { NO_PAUSE } from '@/domain/access';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useNetwork } from '@/hooks/useNetwork';
 import { useRuntime } from '@/hooks/useRuntime';
 import { setProfilePause } from '@/store/actions/profileActions';
@@ -27,6 +28,7 @@ export function ProfileAccessButtons({ profile }: { profile: Profile }) {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const { fontScale } = useWindowDimensions();
+  const isCompactLayout = useIsCompactLayout();
   const isLive = useNetwork(selectIsLive);
   const status = useNetwork((state) => selectProfileSummary(state, profile).status);
   const includesOwnPhone = useNetwork((state) =>
@@ -62,7 +64,7 @@ export function ProfileAccessButtons({ profile }: { profile: Profile }) {
           <Button
             {...buttonProps}
             variant="secondary"
-            icon={PauseIcon}
+            icon={isCompactLayout ? undefined : PauseIcon}
             label={t('profiles.actions.pause')}
             aria-label={t('network.pause.title', { name })}
             onPress={() => setOpenSheet('pause')}
@@ -70,7 +72,7 @@ export function ProfileAccessButtons({ profile }: { profile: Profile }) {
           <Button
             {...buttonProps}
             variant="secondary"
-            icon={hasBonus ? undefined : Hourglass}
+            icon={isCompactLayout || hasBonus ? undefined : Hourglass}
             label={t(hasBonus ? 'profiles.actions.changeBonus' : 'profiles.actions.bonus')}
             aria-label={t(hasBonus ? 'profiles.actions.changeBonusFor' : 'profiles.bonus.title', {
               name,

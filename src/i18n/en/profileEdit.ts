@@ -13,6 +13,7 @@ export const profileEdit = {
     add: 'Add schedule',
     empty: 'The internet stays on all week. Pick one to start, and adjust its times.',
     limit: 'A profile can have up to {{maxCount}} schedules. Delete one to add another.',
+    homeTime: 'home\u00A0time',
     everyDay: 'Every day',
     range: '{{start}} to {{end}}',
     overnightRange: '{{start}} to {{end}} next\u00A0day',

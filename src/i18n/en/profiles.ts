@@ -106,7 +106,7 @@ export const profiles = {
   },
   timeZone: {
     title: "Time zones don't match",
-    message: 'Schedules follow your gateway, which is on {{homeZone}} time, not this phone.',
+    message: 'Your gateway is on {{homeZone}} time, and schedules follow its clock.',
     action: 'Set gateway to {{phoneZone}} time',
     changed: 'Your gateway is now on {{phoneZone}} time',
   },

@@ -4,7 +4,7 @@ import type { Schedule } from '@/api/gateway/generated/types';
 import { ListRow } from '@/components/ui/ListRow';
 import { isOvernight } from '@/domain/schedule';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useHomeTimeLabel } from '@/hooks/useHomeTimeLabel';
+import { useIsPhoneOnHomeTime } from '@/hooks/useIsPhoneOnHomeTime';
 import { joinDetails } from '@/i18n/formatters';
 import { formatDays } from '@/i18n/scheduleFormatters';
 
@@ -14,7 +14,7 @@ import { useFirstWeekday } from './useFirstWeekday';
 export function ScheduleRow({ schedule, onPress }: { schedule: Schedule; onPress: () => void }) {
   const { t } = useTranslation();
   const { formatTimeOfDay } = useFormatters();
-  const labelHomeTime = useHomeTimeLabel();
+  const isPhoneOnHomeTime = useIsPhoneOnHomeTime();
   const firstWeekday = useFirstWeekday();
   const times = t(`profileEdit.schedules.${isOvernight(schedule) ? 'overnightRange' : 'range'}`, {
     start: formatTimeOfDay(schedule.start),
@@ -25,7 +25,11 @@ export function ScheduleRow({ schedule, onPress }: { schedule: Schedule; onPress
       icon={getScheduleIcon(schedule)}
       iconColor="schedule"
       title={schedule.name}
-      subtitle={joinDetails(formatDays(schedule.days, firstWeekday), labelHomeTime(times))}
+      subtitle={joinDetails(
+        formatDays(schedule.days, firstWeekday),
+        times,
+        !isPhoneOnHomeTime && t('profileEdit.schedules.homeTime'),
+      )}
       onPress={onPress}
     />
   );

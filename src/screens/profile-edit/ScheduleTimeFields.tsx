@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { spacing } from '@/design-system/spacing';
 import { isOvernight, type ScheduleTimes } from '@/domain/schedule';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useNetwork } from '@/hooks/useNetwork';
+import { useIsPhoneOnHomeTime } from '@/hooks/useIsPhoneOnHomeTime';
 import { useRuntime } from '@/hooks/useRuntime';
 
 import { FieldMessage } from './FieldMessage';
@@ -22,9 +22,9 @@ interface ScheduleTimeFieldsProps {
 export function ScheduleTimeFields({ times, onChange }: ScheduleTimeFieldsProps) {
   const { t } = useTranslation();
   const { services, localeSettings } = useRuntime();
-  const { formatTimeOfDay, isPhoneOnHomeTime } = useFormatters();
+  const { formatTimeOfDay } = useFormatters();
   const uses24HourClock = useStore(localeSettings, (settings) => settings.uses24HourClock);
-  const isOnHomeTime = useNetwork((state) => isPhoneOnHomeTime(state.now));
+  const isPhoneOnHomeTime = useIsPhoneOnHomeTime();
   const [activeField, setActiveField] = useState<keyof ScheduleTimes | null>(null);
 
   function togglePicker(field: keyof ScheduleTimes) {
@@ -56,7 +56,7 @@ export function ScheduleTimeFields({ times, onChange }: ScheduleTimeFieldsProps)
           onClose={() => setActiveField(null)}
         />
       )}
-      {!isOnHomeTime && <FieldMessage message={t('profileEdit.schedule.homeTime')} />}
+      {!isPhoneOnHomeTime && <FieldMessage message={t('profileEdit.schedule.homeTime')} />}
     </>
   );
 }

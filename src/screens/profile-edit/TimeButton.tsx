@@ -6,11 +6,11 @@ import { Touchable } from '@/components/ui/Touchable';
 import { radius } from '@/design-system/radius';
 import { spacing } from '@/design-system/spacing';
 import { useColors } from '@/design-system/useColors';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { joinDetails } from '@/i18n/formatters';
 
 /** Fits "10:30 PM". Two buttons share a line unless the text is enlarged. */
 const MIN_BUTTON_WIDTH = 140;
-const LARGE_TIME_MIN_SCREEN_WIDTH = 360;
 
 interface TimeButtonProps {
   label: string;
@@ -24,7 +24,8 @@ interface TimeButtonProps {
 export function TimeButton({ label, time, isNextDay, isActive, onPress }: TimeButtonProps) {
   const { t } = useTranslation();
   const colors = useColors();
-  const { width, fontScale } = useWindowDimensions();
+  const isCompactLayout = useIsCompactLayout();
+  const { fontScale } = useWindowDimensions();
   const flexBasis = MIN_BUTTON_WIDTH * fontScale;
   const borderColor = isActive ? colors.schedule : colors.surfaceRaised;
   return (
@@ -36,7 +37,7 @@ export function TimeButton({ label, time, isNextDay, isActive, onPress }: TimeBu
       <AppText variant="secondary" color="textSecondary">
         {joinDetails(label, isNextDay && t('profileEdit.schedule.nextDay'))}
       </AppText>
-      <AppText variant={width >= LARGE_TIME_MIN_SCREEN_WIDTH ? 'title' : 'heading'}>{time}</AppText>
+      <AppText variant={isCompactLayout ? 'heading' : 'title'}>{time}</AppText>
     </Touchable>
   );
 }

@@ -159,7 +159,7 @@ describe('schedules', () => {
     controls.setTimeZone('Asia/Kolkata');
     await waitForPoll();
 
-    expect(screen.getByText('Fri · 21:00 to 23:00 home time')).toBeOnTheScreen();
+    expect(screen.getByText('Fri · 21:00 to 23:00 · home time')).toBeOnTheScreen();
   });
 
   it('keeps the edits of a sheet that was closed by accident', async () => {
