@@ -482,8 +482,8 @@ paths:
       operationId: setWifi
       summary: Change the main network credentials
       description: >-
-        The radios restart, so the response may be lost. A replay does not restart them again. The
-        name of the guest network gets 409 `ssid_in_use`.
+        `getWifi` reports the new values at once. The radios restart within 30 seconds, so the
+        response may be lost. A replay does not restart them again. The name of the guest network gets 409 `ssid_in_use`.
       requestBody:
         required: true
         content:
@@ -958,6 +958,9 @@ components:
 
     FilterLevel:
       type: string
+      description: >-
+        `teen` blocks adult content, gambling and violence. `child` also blocks social media and
+        chat.
       enum: [none, child, teen]
 
     Schedule:

@@ -1,12 +1,9 @@
 import path from 'node:path';
 
-import type { Page } from '@playwright/test';
-
 import { test as base } from '../support/fixtures';
+import { waitForTransitions } from '../support/waitForTransitions';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
-/** More frames than the longest transition takes at 60 Hz. */
-const TRANSITION_FRAME_COUNT = 30;
 
 export interface ScreenshotOptions {
   safeAreaInsets: { top: number; bottom: number };
@@ -16,12 +13,6 @@ export interface ScreenshotOptions {
 interface Fixtures {
   /** Writes screenshots/<project>/<name>.png once transitions have ended. */
   saveScreenshot: (name: string) => Promise<void>;
-}
-
-async function waitForTransitions(page: Page) {
-  await page.evaluate(async (frameCount) => {
-    for (let frame = 0; frame < frameCount; frame += 1) await new Promise(requestAnimationFrame);
-  }, TRANSITION_FRAME_COUNT);
 }
 
 export const test = base.extend<ScreenshotOptions & Fixtures>({

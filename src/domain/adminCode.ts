@@ -1,4 +1,4 @@
-export const ADMIN_CODE_LENGTH = 8;
+const ADMIN_CODE_LENGTH = 8;
 
 export type AdminCodeError = 'invalid_character' | 'wrong_length';
 

@@ -19,7 +19,9 @@ export function getDeviceLinkQuality(device: ClientDevice): LinkQuality {
 }
 
 /** The quality of the link from a node to its parent. */
-export function getBackhaulQuality(node: MeshNode): LinkQuality {
+export function getBackhaulQuality(
+  node: Pick<MeshNode, 'state' | 'backhaul' | 'signalDbm'>,
+): LinkQuality {
   if (node.state === 'offline') return 'offline';
   return node.backhaul === 'wired' ? 'wired' : getSignalQuality(node.signalDbm);
 }

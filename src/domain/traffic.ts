@@ -1,6 +1,6 @@
 import type { ClientDevice, GatewayInfo } from '@/api/gateway/generated/types';
 
-export const TRAFFIC_WINDOW_MS = 120_000;
+const TRAFFIC_WINDOW_MS = 120_000;
 
 export interface TrafficRates {
   downMbps: number;

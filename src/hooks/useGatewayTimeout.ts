@@ -3,28 +3,31 @@ import { useEffect, useState, useSyncExternalStore } from 'react';
 import { useCountdown } from './useCountdown';
 import { useRuntime } from './useRuntime';
 
-/** Polls once more when `deadlineMs` has passed, and returns true after that poll has finished. */
-export function useGatewayTimeout(deadlineMs: number): boolean {
+/**
+ * Polls once more when `deadlineMs` has passed, and returns true after that poll has finished.
+ * A new `waitId` starts a new wait.
+ */
+export function useGatewayTimeout(deadlineMs: number | null, waitId = String(deadlineMs)): boolean {
   const { poller, services } = useRuntime();
   const { lifecycle } = services;
   const isInForeground = useSyncExternalStore(
     lifecycle.subscribeToChanges,
     lifecycle.isInForeground,
   );
-  const [checkedDeadlineMs, setCheckedDeadlineMs] = useState<number | null>(null);
+  const [checkedWaitId, setCheckedWaitId] = useState<string | null>(null);
   // In the background, `refreshNow` resolves without a request.
-  const isCheckDue = useCountdown(deadlineMs) === 0 && isInForeground;
+  const isCheckDue = useCountdown(deadlineMs) === 0 && deadlineMs !== null && isInForeground;
 
   useEffect(() => {
     if (!isCheckDue) return;
     let isCancelled = false;
     void poller.refreshNow().then(() => {
-      if (!isCancelled) setCheckedDeadlineMs(deadlineMs);
+      if (!isCancelled) setCheckedWaitId(waitId);
     });
     return () => {
       isCancelled = true;
     };
-  }, [poller, deadlineMs, isCheckDue]);
+  }, [poller, waitId, isCheckDue]);
 
-  return checkedDeadlineMs === deadlineMs;
+  return deadlineMs !== null && checkedWaitId === waitId;
 }

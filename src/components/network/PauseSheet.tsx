@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Pause } from '@/api/gateway/GatewayClient';
+import { getAccessState, type ProfileRules } from '@/domain/access';
 import { getNextMorning } from '@/domain/homeTime';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNetwork } from '@/hooks/useNetwork';
@@ -26,6 +27,8 @@ interface PauseSheetProps {
   /** The device or profile. */
   name: string;
   leading?: ReactNode;
+  /** Its schedules decide when the internet really returns. */
+  profile: ProfileRules | undefined;
   hasMorningOption?: boolean;
   /** Asks before pausing. */
   includesOwnPhone: boolean;
@@ -36,6 +39,7 @@ interface PauseSheetProps {
 export function PauseSheet({
   name,
   leading,
+  profile,
   hasMorningOption,
   includesOwnPhone,
   onPause,
@@ -45,10 +49,17 @@ export function PauseSheet({
   const { network } = useRuntime();
   const { formatLabelledHomeTime } = useFormatters();
   const now = useNetwork((state) => state.now);
-  const nextMorning = getNextMorning(now, useNetwork(selectTimeZone));
+  const timeZone = useNetwork(selectTimeZone);
+  const nextMorning = getNextMorning(now, timeZone);
   const [unconfirmedChoice, setUnconfirmedChoice] = useState<{ end: PauseEnd } | null>(null);
-  const formatEnd = (endsAt: Date) =>
-    t('format.until', { time: formatLabelledHomeTime(endsAt, now) });
+
+  function formatEnd(endsAt: Date) {
+    const device = { paused: true, pausedUntil: endsAt.toISOString() };
+    const { nextChangeAt } = getAccessState({ device, profile, now, timeZone });
+    if (nextChangeAt === null) return undefined;
+    const time = formatLabelledHomeTime(nextChangeAt, now);
+    return t(nextChangeAt > endsAt ? 'network.pause.staysOffUntil' : 'format.until', { time });
+  }
 
   function startPause(end: PauseEnd) {
     const endsAt = typeof end === 'number' ? addMinutes(network.getNow(), end) : end;

@@ -85,6 +85,7 @@ export function ProfileAccessButtons({ profile }: { profile: Profile }) {
         <PauseSheet
           name={name}
           leading={<ProfileAvatar profile={profile} />}
+          profile={profile}
           hasMorningOption
           includesOwnPhone={includesOwnPhone}
           onPause={changePause}

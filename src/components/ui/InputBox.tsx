@@ -27,6 +27,7 @@ export function InputBox({ hasError, leading, trailing, style, ...inputProps }: 
     <View
       style={[
         styles.box,
+        Boolean(trailing) && styles.boxWithTrailing,
         surfaceStyle,
         isFocused && { borderColor: colors.accent },
         hasError && { borderColor: colors.danger },
@@ -57,9 +58,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingLeft: spacing.lg,
-    paddingRight: spacing.xs,
+    paddingRight: spacing.lg,
     borderRadius: radius.button,
   },
+  boxWithTrailing: { paddingRight: spacing.xs },
   input: {
     flex: 1,
     minWidth: 0,

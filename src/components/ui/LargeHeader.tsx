@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/design-system/spacing';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 
 import { AppText } from './AppText';
 import { layoutStyles } from './layoutStyles';
 import { StatusDot } from './StatusDot';
-
-const NARROW_PHONE_MAX_WIDTH = 350;
 
 interface LargeHeaderProps {
   title: string;
@@ -19,7 +18,7 @@ interface LargeHeaderProps {
 
 /** The title of a tab. */
 export function LargeHeader({ title, subtitle, hasLiveDot, trailing }: LargeHeaderProps) {
-  const titleVariant = useWindowDimensions().width > NARROW_PHONE_MAX_WIDTH ? 'title' : 'heading';
+  const titleVariant = useIsCompactLayout() ? 'heading' : 'title';
   return (
     <View style={[layoutStyles.wrappingRow, styles.header]}>
       <View style={styles.titles}>

@@ -18,6 +18,8 @@ export interface ListRowProps extends Pick<
 > {
   title: string;
   subtitle?: string;
+  /** An avatar in place of `icon`. */
+  leading?: ReactNode;
   icon?: LucideIcon;
   iconColor?: ColorName;
   /** A pill or value after the titles. It moves below them when it does not fit. */
@@ -30,6 +32,7 @@ export interface ListRowProps extends Pick<
 export function ListRow({
   title,
   subtitle,
+  leading,
   icon,
   iconColor,
   badge,
@@ -38,6 +41,7 @@ export function ListRow({
 }: ListRowProps) {
   const content = (
     <>
+      {leading}
       {icon && <IconTile icon={icon} color={iconColor} />}
       <View style={[layoutStyles.fill, layoutStyles.wrappingRow]}>
         <View style={layoutStyles.shrink}>

@@ -10,7 +10,5 @@ interface SkeletonBlockProps {
 }
 
 export function SkeletonBlock({ height, width, borderRadius = radius.tile }: SkeletonBlockProps) {
-  return (
-    <View style={{ height, width, borderRadius, backgroundColor: useColors().surfaceRaised }} />
-  );
+  return <View style={{ height, width, borderRadius, backgroundColor: useColors().border }} />;
 }

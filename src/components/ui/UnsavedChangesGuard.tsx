@@ -1,19 +1,13 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState } from 'react';
+import { useExitConfirmation } from '@/hooks/useExitConfirmation';
 
 import { DiscardChangesSheet } from './DiscardChangesSheet';
 
 /** Asks before the back button or a swipe leaves a screen that has unsaved edits. */
 export function UnsavedChangesGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean }) {
-  const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
-  if (blockedAction === null) return null;
+  const pendingExit = useExitConfirmation(hasUnsavedChanges);
+  if (pendingExit === null) return null;
 
   return (
-    <DiscardChangesSheet
-      onDiscard={() => navigation.dispatch(blockedAction)}
-      onClose={() => setBlockedAction(null)}
-    />
+    <DiscardChangesSheet onDiscard={pendingExit.confirmExit} onClose={pendingExit.clearExit} />
   );
 }

@@ -4,7 +4,7 @@ import { COLLAPSED_CLIENT_LIMIT, type MapBranch, type MapClient } from './mapBra
 // All lengths are in points.
 export const NODE_SIZE = 48;
 export const CLIENT_SIZE = 42;
-export const ROOT_CENTER_X = 38;
+const ROOT_CENTER_X = 38;
 /** The distance from a row's top to its client circles; the links run in between. */
 export const CLIENT_TOP = 22;
 /** Deeper nodes share this depth's column, so that any chain fits the narrowest phone. */

@@ -1,7 +1,6 @@
 export const deviceDetail = {
   unknownMake: 'Make and model unknown',
-  status: { wasOnline: 'Was online', new: 'New', guest: 'Guest' },
-  lastSeen: 'Last seen {{time}}',
+  status: { wasOnline: 'Was online' },
   offlineMessage: 'It may be off, asleep or away from home.',
   missing: {
     title: 'This device is no longer listed',
@@ -88,7 +87,6 @@ export const deviceDetail = {
     make: 'Make',
     model: 'Model',
     link: 'Connected by',
-    wifi: 'Wi-Fi',
     signal: 'Signal',
     ip: 'IP address',
     lastIp: 'Last IP address',

@@ -1,13 +1,8 @@
 export const devices = {
   title: 'Devices',
   searchShort: 'Search devices',
-  status: {
-    live: 'Live · {{rate}} Mbps in use',
-    liveShort: 'Live · {{rate}} Mbps',
-    internetDown: 'Internet is down',
-    connecting: 'Connecting…',
-    notConnected: 'Not connected',
-  },
+  liveRate: 'Live · {{rate}} Mbps in use',
+  liveRateShort: 'Live · {{rate}} Mbps',
   filter: {
     label: 'Show',
     all: 'All {{total}}',
@@ -23,12 +18,8 @@ export const devices = {
     inactive: 'Not seen for over {{days}} days',
   },
   row: {
-    new: 'New',
-    guest: 'Guest',
     privateAddress: 'Private address',
     unknownMake: 'Unknown make',
-    wifi: 'Wi-Fi',
-    lastSeen: 'Last seen {{time}}',
     removed: 'No longer on your network',
     addPriority: 'Prioritise {{name}}',
   },

@@ -6,16 +6,6 @@ export const map = {
   lastOnlineCount_zero: 'No devices were online',
   lastOnlineCount_one: '{{count}} device was online',
   lastOnlineCount_other: '{{count}} devices were online',
-  internetOnline: 'Internet online',
-  internetDown: 'Internet is down',
-  connecting: 'Connecting',
-  restarting: 'Restarting',
-  notConnected: 'Not connected',
-  outage: {
-    title: 'Your Wi-Fi is on, but has no internet',
-    message:
-      'Check the cable from your gateway to the wall. If it lasts, contact your internet provider.',
-  },
   via: 'via {{name}}',
   hiddenCount: '+{{count}}',
   showAll: 'Show all',

@@ -5,7 +5,8 @@ export const more = {
     firmwareVersion: 'Firmware {{firmware}}',
     status: {
       online: 'Online',
-      noInternet: 'No internet',
+      restarting: 'Restarting',
+      internetDown: 'No internet',
       connecting: 'Connecting',
       notConnected: 'Not connected',
     },

@@ -11,6 +11,22 @@ export const network = {
   installing: 'Setting up',
   timeLeft: 'Up to {{time}} left',
   serialEnding: 'Serial ending {{suffix}}',
+  new: 'New',
+  guest: 'Guest',
+  wifi: 'Wi-Fi',
+  lastSeen: 'Last seen {{time}}',
+  status: {
+    online: 'Internet online',
+    internetDown: 'Internet is down',
+    connecting: 'Connecting',
+    restarting: 'Restarting',
+    notConnected: 'Not connected',
+  },
+  outage: {
+    title: 'Your Wi-Fi is on, but has no internet',
+    message:
+      'Check the cable from your gateway to the wall. If it lasts, contact your internet provider.',
+  },
   role: { gateway: 'Gateway', extender: 'Extender' },
   block: { device_paused: 'Paused', profile_paused: 'Paused', schedule: 'Blocked' },
   quality: {
@@ -39,7 +55,7 @@ export const network = {
       unauthorized: 'Your gateway no longer recognises this phone. It may have been reset.',
       access_denied: 'Turn on Local Network for Trellis in Settings, so it can reach your gateway.',
       limit_exceeded:
-        'Your gateway reports more devices, extenders or profiles than Trellis can show. Restart it, or ask your internet provider.',
+        'Your gateway reports more devices or records than Trellis can show. Restart it, or ask your internet provider.',
     },
     restartingTitle: 'Restarting your gateway',
     errorTitle: "Can't reach your gateway",
@@ -49,6 +65,7 @@ export const network = {
   pause: {
     title: 'Pause {{name}}',
     subtitle: 'Turns the internet off until the time you choose.',
+    staysOffUntil: 'stays off until {{time}}',
     untilMorning: 'Until morning',
     untilResumed: 'Until I resume',
     ownPhone: {

@@ -55,7 +55,7 @@ function listDetailRows(device: ClientDevice, { formatDayAndTime }: Formatters):
 function describeLinkType({ online, linkType, band }: ClientDevice): string | null {
   if (!online) return null;
   if (linkType === 'wired') return t('network.quality.wired');
-  return joinDetails(t('deviceDetail.details.wifi'), band && t('format.band', { band }));
+  return joinDetails(t('network.wifi'), band && t('format.band', { band }));
 }
 
 function describeSignal(device: ClientDevice): string | null {

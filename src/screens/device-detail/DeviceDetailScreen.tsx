@@ -9,18 +9,16 @@ import { StackHeader } from '@/components/ui/StackHeader';
 import { useNetwork } from '@/hooks/useNetwork';
 import { usePolling } from '@/hooks/usePolling';
 import type { RootScreenProps } from '@/navigation/routes';
-import { DEFAULT_POLLING_PLAN, type PollingPlan } from '@/store/network/Poller';
+import { DEVICE_POLLING_PLAN } from '@/store/network/Poller';
 import { selectHasContent } from '@/store/network/selectors';
 
 import { DeviceDetailSkeleton } from './DeviceDetailSkeleton';
 import { DeviceOverview } from './DeviceOverview';
 
-const POLLING_PLAN: PollingPlan = { ...DEFAULT_POLLING_PLAN, intervalMs: 2_000 };
-
 export function DeviceDetailScreen({ route, navigation }: RootScreenProps<'DeviceDetail'>) {
   const { mac } = route.params;
   const { t } = useTranslation();
-  const refreshNetwork = usePolling(POLLING_PLAN);
+  const refreshNetwork = usePolling(DEVICE_POLLING_PLAN);
   const hasContent = useNetwork(selectHasContent);
   const hasDevice = useNetwork((state) => mac in state.devicesByMac);
 

@@ -17,7 +17,7 @@ export function LastSeenNotice({ mac }: { mac: string }) {
     <Notice
       icon={WifiOff}
       color="textSecondary"
-      title={t('deviceDetail.lastSeen', { time: formatTimestamp(lastSeen) })}
+      title={t('network.lastSeen', { time: formatTimestamp(lastSeen) })}
       message={t('deviceDetail.offlineMessage')}
     />
   );

@@ -20,9 +20,9 @@ export function selectStatusPill(state: NetworkState, device: ClientDevice): Pil
 export function selectTagPills(state: NetworkState, device: ClientDevice): PillProps[] {
   const pills: PillProps[] = [];
   if (isNewDevice(device, state.now)) {
-    pills.push({ label: t('deviceDetail.status.new'), color: 'info' });
+    pills.push({ label: t('network.new'), color: 'info' });
   }
-  if (device.isGuest) pills.push({ label: t('deviceDetail.status.guest') });
+  if (device.isGuest) pills.push({ label: t('network.guest') });
   if (device.mac === state.info?.requesterMac) pills.push({ label: t('network.thisPhone') });
   return pills;
 }

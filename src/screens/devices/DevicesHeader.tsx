@@ -9,33 +9,29 @@ import { LargeHeader } from '@/components/ui/LargeHeader';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useNetwork } from '@/hooks/useNetwork';
-import type { NetworkState } from '@/store/network/NetworkStore';
-import { selectIsLive } from '@/store/network/selectors';
+import { selectNetworkStatus } from '@/store/network/selectors';
 
 import { SortSheet } from './SortSheet';
-
-function selectStatus(state: NetworkState) {
-  if (selectIsLive(state)) return state.info?.isInternetOnline ? 'live' : 'internetDown';
-  return state.connectionStatus === 'connecting' ? 'connecting' : 'notConnected';
-}
 
 export function DevicesHeader() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatRate } = useFormatters();
-  const status = useNetwork(selectStatus);
+  const status = useNetwork(selectNetworkStatus);
   const rateMbps = useNetwork(({ info }) => (info ? info.downMbps + info.upMbps : 0));
   const isCompact = useIsCompactLayout();
   const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
   // A subtitle that wraps at some rates would move the list on each poll.
-  const subtitleKey = status === 'live' && isCompact ? 'liveShort' : status;
+  const liveRate = t(isCompact ? 'devices.liveRateShort' : 'devices.liveRate', {
+    rate: formatRate(rateMbps),
+  });
 
   return (
     <>
       <LargeHeader
         title={t('devices.title')}
-        subtitle={t(`devices.status.${subtitleKey}`, { rate: formatRate(rateMbps) })}
-        hasLiveDot={status === 'live'}
+        subtitle={status === 'online' ? liveRate : t(`network.status.${status}`)}
+        hasLiveDot={status === 'online'}
         trailing={
           <>
             <IconButton

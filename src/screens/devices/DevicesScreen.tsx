@@ -5,16 +5,14 @@ import { SkeletonBlock } from '@/components/ui/SkeletonBlock';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { useNetwork } from '@/hooks/useNetwork';
 import { usePolling } from '@/hooks/usePolling';
-import { DEFAULT_POLLING_PLAN, type PollingPlan } from '@/store/network/Poller';
+import { DEVICE_POLLING_PLAN } from '@/store/network/Poller';
 import { selectHasContent } from '@/store/network/selectors';
 
 import { DeviceListView } from './DeviceListView';
 import { DevicesHeader } from './DevicesHeader';
 
-const POLLING_PLAN: PollingPlan = { ...DEFAULT_POLLING_PLAN, intervalMs: 2_000 };
-
 export function DevicesScreen() {
-  const refreshNetwork = usePolling(POLLING_PLAN);
+  const refreshNetwork = usePolling(DEVICE_POLLING_PLAN);
   const hasContent = useNetwork(selectHasContent);
 
   if (!hasContent) {

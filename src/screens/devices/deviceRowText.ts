@@ -16,7 +16,7 @@ export function formatDeviceRow(device: DeviceRowData, formatters: Formatters) {
   const connection =
     device.lastSeen === null
       ? joinDetails(formatLinkType(device), device.nodeName)
-      : t('devices.row.lastSeen', { time: formatters.formatTimestamp(device.lastSeen) });
+      : t('network.lastSeen', { time: formatters.formatTimestamp(device.lastSeen) });
   const rate = device.rateMbps === null ? null : formatters.formatRate(device.rateMbps);
   const labelParts = [
     device.name,
@@ -33,7 +33,7 @@ export function formatDeviceRow(device: DeviceRowData, formatters: Formatters) {
 
 function formatLinkType({ linkQuality, band }: DeviceRowData): string {
   if (linkQuality === 'wired') return t('network.quality.wired');
-  return band === null ? t('devices.row.wifi') : t('format.band', { band });
+  return band === null ? t('network.wifi') : t('format.band', { band });
 }
 
 function listBadges({ blockReason, isNew, isGuest, isOwnPhone }: DeviceRowData): PillProps[] {
@@ -41,8 +41,8 @@ function listBadges({ blockReason, isNew, isGuest, isOwnPhone }: DeviceRowData):
   if (blockReason) {
     badges.push({ label: t(`network.block.${blockReason}`), ...BLOCK_BADGES[blockReason] });
   }
-  if (isNew) badges.push({ label: t('devices.row.new'), color: 'info', hasDot: true });
-  if (isGuest) badges.push({ label: t('devices.row.guest') });
+  if (isNew) badges.push({ label: t('network.new'), color: 'info', hasDot: true });
+  if (isGuest) badges.push({ label: t('network.guest') });
   if (isOwnPhone) badges.push({ label: t('network.thisPhone'), color: 'accent' });
   return badges;
 }

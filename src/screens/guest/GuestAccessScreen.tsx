@@ -77,7 +77,7 @@ export function GuestAccessScreen() {
   );
   return (
     <ScrollScreen header={header} footer={footer} onRefresh={refreshNetwork}>
-      <ConnectionNotice />
+      <ConnectionNotice resource="guest" />
       <GuestStatusCard guest={guest} onEnable={enableNetwork} />
       {!guest.isOn && <InvitationCard />}
       {guest.isOn && guest.password !== null && (

@@ -1,36 +1,24 @@
 import Globe from 'lucide-react-native/icons/globe';
-import Unplug from 'lucide-react-native/icons/unplug';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ConnectionNotice } from '@/components/network/ConnectionNotice';
+import { InternetOutageNotice } from '@/components/network/InternetOutageNotice';
 import { RateLabel } from '@/components/network/RateLabel';
 import { TrafficChart } from '@/components/network/TrafficChart';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { layoutStyles } from '@/components/ui/layoutStyles';
-import { Notice } from '@/components/ui/Notice';
 import { getTotalTrafficPoints } from '@/domain/traffic';
 import { useNetwork } from '@/hooks/useNetwork';
 import { selectIsLive } from '@/store/network/selectors';
 
 /** The top of the tree: live traffic, an internet outage, or the time of the cached map. */
 export function InternetCard() {
-  const { t } = useTranslation();
   const info = useNetwork((state) => (selectIsLive(state) ? state.info : null));
   const points = useNetwork((state) => getTotalTrafficPoints(state.trafficHistory));
 
   if (info === null) return <ConnectionNotice />;
-  if (!info.isInternetOnline) {
-    return (
-      <Notice
-        icon={Unplug}
-        color="danger"
-        title={t('map.outage.title')}
-        message={t('map.outage.message')}
-      />
-    );
-  }
+  if (!info.isInternetOnline) return <InternetOutageNotice />;
   return (
     <Card style={layoutStyles.row}>
       <IconTile icon={Globe} color="info" />

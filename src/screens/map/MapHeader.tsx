@@ -5,23 +5,20 @@ import { useTranslation } from 'react-i18next';
 import { LargeHeader } from '@/components/ui/LargeHeader';
 import { Pill, type PillProps } from '@/components/ui/Pill';
 import { useNetwork } from '@/hooks/useNetwork';
-import type { NetworkState } from '@/store/network/NetworkStore';
-import { selectHasContent, selectIsLive, selectOnlineDeviceCount } from '@/store/network/selectors';
+import {
+  selectHasContent,
+  selectIsLive,
+  selectNetworkStatus,
+  selectOnlineDeviceCount,
+} from '@/store/network/selectors';
 
 const BADGES = {
-  internetOnline: { color: 'accent', hasDot: true },
+  online: { color: 'accent', hasDot: true },
   internetDown: { color: 'danger', hasDot: true },
   connecting: { hasDot: true },
   restarting: { color: 'info', icon: RotateCw },
   notConnected: { icon: WifiOff },
 } satisfies Record<string, Omit<PillProps, 'label'>>;
-
-function selectBadge(state: NetworkState): keyof typeof BADGES {
-  if (state.connectionStatus === 'connecting') return 'connecting';
-  if (state.connectionStatus === 'restarting') return 'restarting';
-  if (!selectIsLive(state)) return 'notConnected';
-  return state.info?.isInternetOnline ? 'internetOnline' : 'internetDown';
-}
 
 export function MapHeader() {
   const { t } = useTranslation();
@@ -30,14 +27,14 @@ export function MapHeader() {
     count: selectOnlineDeviceCount(state),
     hasContent: selectHasContent(state),
     isLive: selectIsLive(state),
-    badge: selectBadge(state),
+    badge: selectNetworkStatus(state),
   }));
   const subtitle = t(isLive ? 'map.onlineCount' : 'map.lastOnlineCount', { count });
   return (
     <LargeHeader
       title={ssid ?? t('map.title')}
       subtitle={hasContent ? subtitle : undefined}
-      trailing={<Pill label={t(`map.${badge}`)} {...BADGES[badge]} />}
+      trailing={<Pill label={t(`network.status.${badge}`)} {...BADGES[badge]} />}
     />
   );
 }

@@ -2,28 +2,26 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { DiagnosticsReport, DiagnosticsReportNodesItem } from '@/api/backend/generated/types';
+import type { DiagnosticsReport } from '@/api/backend/generated/types';
 import { AppText } from '@/components/ui/AppText';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { Icon } from '@/components/ui/Icon';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { ListCard } from '@/components/ui/ListCard';
 import { spacing } from '@/design-system/spacing';
-import { getSignalQuality } from '@/domain/signal';
+import { getBackhaulQuality } from '@/domain/signal';
 import { joinDetails } from '@/i18n/formatters';
 
-import { getGatewayStatus } from './gatewayStatus';
+function getGatewayStatus(gateway: NonNullable<DiagnosticsReport['gateway']>) {
+  if (!gateway.isReachable) return 'notConnected';
+  return gateway.isInternetOnline ? 'online' : 'internetDown';
+}
 
 export function DiagnosticsPreview({ report }: { report: DiagnosticsReport }) {
   const { t } = useTranslation();
   const { gateway, counts } = report;
   const extenders = report.nodes.filter((node) => node.role === 'extender');
   const errorCodes = [...new Set(report.recentErrors.map((error) => error.code))];
-
-  function describeLink({ state, backhaul, signalDbm }: DiagnosticsReportNodesItem) {
-    if (state === 'offline') return t('network.offline');
-    return t(`network.signal.${backhaul === 'wired' ? backhaul : getSignalQuality(signalDbm)}`);
-  }
 
   return (
     <>
@@ -50,7 +48,11 @@ export function DiagnosticsPreview({ report }: { report: DiagnosticsReport }) {
           <DetailRow
             key={index}
             label={t('more.diagnostics.extender', { number: index + 1 })}
-            value={joinDetails(node.model, node.firmware, describeLink(node))}
+            value={joinDetails(
+              node.model,
+              node.firmware,
+              t(`network.signal.${getBackhaulQuality(node)}`),
+            )}
           />
         ))}
         <DetailRow

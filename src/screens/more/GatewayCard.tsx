@@ -14,31 +14,24 @@ import { spacing } from '@/design-system/spacing';
 import { getSerialSuffix } from '@/domain/gatewayLabel';
 import { useNetwork } from '@/hooks/useNetwork';
 import { useSession } from '@/hooks/useSession';
-import type { NetworkState } from '@/store/network/NetworkStore';
-import { selectIsLive } from '@/store/network/selectors';
+import { selectNetworkStatus } from '@/store/network/selectors';
 
 import { GatewaySheet } from './GatewaySheet';
-import { getGatewayStatus } from './gatewayStatus';
 
 const STATUS_COLORS = {
   online: { pillColor: 'accent', ledColor: 'ledOnline' },
-  noInternet: { pillColor: 'danger', ledColor: 'ledAttention' },
+  restarting: { pillColor: 'info', ledColor: 'ledAttention' },
+  internetDown: { pillColor: 'danger', ledColor: 'ledAttention' },
   connecting: { pillColor: 'textSecondary', ledColor: 'ledOff' },
   notConnected: { pillColor: 'textSecondary', ledColor: 'ledOff' },
 } as const;
-
-function selectStatus(state: NetworkState) {
-  if (state.connectionStatus === 'connecting') return 'connecting';
-  const isInternetOnline = state.info?.isInternetOnline ?? false;
-  return getGatewayStatus({ isReachable: selectIsLive(state), isInternetOnline });
-}
 
 /** Built from the pairing, so it has content before the gateway has ever been polled. */
 export function GatewayCard() {
   const { t } = useTranslation();
   const pairing = useSession((state) => state.pairing);
   const reportedFirmware = useNetwork((state) => state.info?.firmware);
-  const status = useNetwork(selectStatus);
+  const status = useNetwork(selectNetworkStatus);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (pairing === null) return null;
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { GatewayRecord } from '@/api/backend/generated/types';
 import type { DiscoveredGateway } from '@/api/gateway/GatewayClient';
@@ -14,14 +14,12 @@ import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { TextField } from '@/components/ui/TextField';
 import { typography } from '@/design-system/typography';
 import { isSupportedModel } from '@/domain/supportedModels';
+import { useIsTallLayout } from '@/hooks/useIsTallLayout';
 
 import { GatewayRow } from './GatewayRow';
 import { KnownGatewayNotice } from './KnownGatewayNotice';
 import { StepTitle } from './StepTitle';
 import { useAdminCodeForm, type AdminCodeFormOptions } from './useAdminCodeForm';
-
-/** On a shorter screen the illustration would push the code field out of view. */
-const ILLUSTRATION_MIN_SCREEN_HEIGHT = 760;
 
 interface PairingFormProps extends AdminCodeFormOptions {
   header: ReactNode;
@@ -41,8 +39,7 @@ export function PairingForm({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const form = useAdminCodeForm(gateway, options);
-  const { height, fontScale } = useWindowDimensions();
-  const hasIllustration = height / fontScale >= ILLUSTRATION_MIN_SCREEN_HEIGHT;
+  const isTall = useIsTallLayout();
   const isKnown = gateway.serial === knownGateway?.serial;
 
   if (!isSupportedModel('gateway', gateway.model)) {
@@ -77,7 +74,7 @@ export function PairingForm({
       {knownGateway && !isKnown ? (
         <KnownGatewayNotice knownGateway={knownGateway} />
       ) : (
-        hasIllustration && <HardwareIllustration role="gateway" size={240} />
+        isTall && <HardwareIllustration role="gateway" size={240} />
       )}
       <ListCard>
         <GatewayRow gateway={gateway} isKnown={isKnown} />

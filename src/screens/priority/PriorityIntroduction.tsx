@@ -1,26 +1,25 @@
 import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { DEVICE_ICONS } from '@/components/network/networkIcons';
 import { AppText } from '@/components/ui/AppText';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { OrbitIllustration } from '@/components/ui/OrbitIllustration';
+import { useIsTallLayout } from '@/hooks/useIsTallLayout';
 import { useNetwork } from '@/hooks/useNetwork';
 
 const ILLUSTRATION_SIZE = 210;
-/** Below this height, at 100 % text, the illustration would push a slot out of view. */
-const ILLUSTRATION_MIN_WINDOW_HEIGHT = 780;
 
 export function PriorityIntroduction({ macs }: { macs: string[] }) {
   const { t } = useTranslation();
-  const { height, fontScale } = useWindowDimensions();
+  const isTall = useIsTallLayout();
   const categories = useNetwork((state) =>
     macs.map((mac) => state.devicesByMac[mac]?.category ?? 'unknown'),
   );
   return (
     <View style={layoutStyles.stack}>
-      {height / fontScale >= ILLUSTRATION_MIN_WINDOW_HEIGHT && (
+      {isTall && (
         <OrbitIllustration
           icon={Star}
           color="warningGraphic"

@@ -1,19 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Profile } from '@/api/gateway/generated/types';
 import { ProfileAvatar } from '@/components/network/ProfileAvatar';
 import { ProfileNote } from '@/components/network/ProfileNote';
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextButton } from '@/components/ui/TextButton';
-import { Touchable } from '@/components/ui/Touchable';
-import { spacing } from '@/design-system/spacing';
 import { isPrivateMac } from '@/domain/macAddress';
 import { useNetwork } from '@/hooks/useNetwork';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -61,17 +59,13 @@ export function AssignDeviceSheet({
       )}
       <ListCard>
         {profiles.map((profile) => (
-          <Touchable
+          <ListRow
             key={profile.id}
+            leading={<ProfileAvatar profile={profile} />}
+            title={profile.name}
             aria-label={profile.name}
             onPress={() => assignToProfile(profile)}
-            style={[layoutStyles.row, styles.profileRow]}
-          >
-            <ProfileAvatar profile={profile} />
-            <AppText variant="rowTitle" style={layoutStyles.fill}>
-              {profile.name}
-            </AppText>
-          </Touchable>
+          />
         ))}
       </ListCard>
       <View style={layoutStyles.compactStack}>
@@ -85,7 +79,3 @@ export function AssignDeviceSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  profileRow: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-});

@@ -3,22 +3,19 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { LIST_LIMITS } from '@/domain/limits';
 import { useNetwork } from '@/hooks/useNetwork';
 import { useRuntime } from '@/hooks/useRuntime';
+import { checkProfileCapacity } from '@/store/actions/profileActions';
 import { selectIsLive } from '@/store/network/selectors';
-import { showErrorToast } from '@/store/overlay';
 
 export function NewProfileButton({ isCompact }: { isCompact?: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runtime = useRuntime();
   const isLive = useNetwork(selectIsLive);
-  const canAddProfile = useNetwork((state) => state.profiles.length < LIST_LIMITS.profiles);
 
   function openEditor() {
-    if (canAddProfile) navigation.navigate('ProfileEdit', { profileId: null });
-    else showErrorToast(runtime, t('profiles.profileLimit', { maxCount: LIST_LIMITS.profiles }));
+    if (checkProfileCapacity(runtime)) navigation.navigate('ProfileEdit', { profileId: null });
   }
 
   return (

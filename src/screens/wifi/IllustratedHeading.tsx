@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { spacing } from '@/design-system/spacing';
-
-/** On a shorter screen the illustration would push the credentials out of view. */
-const ILLUSTRATION_MIN_SCREEN_HEIGHT = 740;
+import { useIsTallLayout } from '@/hooks/useIsTallLayout';
 
 interface IllustratedHeadingProps {
   illustration: ReactNode;
@@ -14,10 +12,10 @@ interface IllustratedHeadingProps {
 }
 
 export function IllustratedHeading({ illustration, title, message }: IllustratedHeadingProps) {
-  const { height, fontScale } = useWindowDimensions();
+  const isTall = useIsTallLayout();
   return (
     <>
-      {height / fontScale >= ILLUSTRATION_MIN_SCREEN_HEIGHT && illustration}
+      {isTall && illustration}
       <View style={styles.titles}>
         <AppText accessibilityRole="header" variant="heading" isCentered>
           {title}

@@ -1,17 +1,14 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
+import { useExitConfirmation } from '@/hooks/useExitConfirmation';
 
 /** While mounted, asks before leaving the only screen that can show the new password. */
 export function RejoinExitGuard() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const [exitAction, setExitAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(true, ({ data }) => setExitAction(data.action));
-  if (exitAction === null) return null;
+  const pendingExit = useExitConfirmation(true);
+  if (pendingExit === null) return null;
 
   return (
     <ConfirmationSheet
@@ -20,8 +17,8 @@ export function RejoinExitGuard() {
       message={t('wifi.rejoin.leave.message')}
       confirmLabel={t('wifi.rejoin.leave.confirm')}
       cancelLabel={t('wifi.rejoin.leave.cancel')}
-      onConfirm={() => navigation.dispatch(exitAction)}
-      onClose={() => setExitAction(null)}
+      onConfirm={pendingExit.confirmExit}
+      onClose={pendingExit.clearExit}
     />
   );
 }

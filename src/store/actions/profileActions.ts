@@ -4,6 +4,7 @@ import { hasErrorKind } from '@/api/ApiError';
 import type { GatewayClient, Pause } from '@/api/gateway/GatewayClient';
 import type { AffectedRecords, ProfileAccessUpdate } from '@/api/gateway/generated/types';
 import { planBonusGrant } from '@/domain/bonusTime';
+import { LIST_LIMITS } from '@/domain/limits';
 
 import { runOptimisticWrite } from '../network/optimisticWrite';
 import { selectProfile, selectTimeZone } from '../network/selectors';
@@ -16,6 +17,14 @@ interface AccessWrite {
   profileId: string;
   update: ProfileAccessUpdate;
   sendRequest: (gateway: GatewayClient) => Promise<AffectedRecords>;
+}
+
+/** Returns whether another profile can be created. When none can, shows the refusal toast. */
+export function checkProfileCapacity(runtime: Runtime): boolean {
+  const maxCount = LIST_LIMITS.profiles;
+  const isFull = runtime.network.getState().profiles.length >= maxCount;
+  if (isFull) showErrorToast(runtime, t('profiles.profileLimit', { maxCount }));
+  return !isFull;
 }
 
 /** `NO_PAUSE` resumes the profile. */

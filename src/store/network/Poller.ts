@@ -17,6 +17,8 @@ export const DEFAULT_POLLING_PLAN: PollingPlan = {
   resources: ['nodes', 'devices', 'profiles'],
 };
 
+export const DEVICE_POLLING_PLAN: PollingPlan = { ...DEFAULT_POLLING_PLAN, intervalMs: 2_000 };
+
 /** Decides when to poll. Polls never overlap, and slow down while they fail. */
 export class Poller {
   private plans: PollingPlan[] = [];
@@ -26,7 +28,7 @@ export class Poller {
   private runningPoll: Promise<void> | null = null;
   private queuedPoll: Promise<void> | null = null;
 
-  /** `runPoll` resolves with whether the gateway answered, and never rejects. */
+  /** `runPoll` resolves with false after an unexpected failure, and never rejects. */
   constructor(
     private readonly runPoll: (resources: PolledResource[]) => Promise<boolean>,
     private readonly clock: Services['clock'],

@@ -13,6 +13,16 @@ export function selectIsLive(state: NetworkState): boolean {
   return state.connectionStatus === 'online';
 }
 
+type NetworkStatus = 'online' | 'internetDown' | 'connecting' | 'restarting' | 'notConnected';
+
+/** The summary that headers and badges show. */
+export function selectNetworkStatus({ connectionStatus, info }: NetworkState): NetworkStatus {
+  if (connectionStatus === 'connecting' || connectionStatus === 'restarting')
+    return connectionStatus;
+  if (connectionStatus !== 'online') return 'notConnected';
+  return info?.isInternetOnline ? 'online' : 'internetDown';
+}
+
 /** True once the device list is known, from the gateway or from the cache. */
 export function selectHasContent(state: NetworkState): boolean {
   return state.updatedAtMs !== null;

@@ -8,22 +8,17 @@ import {
   listDeviceNames,
   renderDevices,
 } from '../../support/deviceList';
+import { recordRender } from '../../support/profileComponent';
 import { advanceTime, openTab } from '../../support/renderApp';
 
-const mockRecordRowRender = jest.fn();
-
-// The real row inside a React Profiler, which reports each commit of the row or a descendant.
-jest.mock('@/screens/devices/DeviceRow', () => {
-  const { createElement, Profiler } = jest.requireActual('react');
-  const { DeviceRow } = jest.requireActual('@/screens/devices/DeviceRow');
-  const renderProfiledRow = (props) =>
-    createElement(
-      Profiler,
-      { id: props.mac, onRender: (mac) => mockRecordRowRender(mac) },
-      createElement(DeviceRow, props),
-    );
-  return { DeviceRow: renderProfiledRow };
-});
+jest.mock('@/screens/devices/DeviceRow', () => ({
+  DeviceRow: jest
+    .requireActual('../../support/profileComponent')
+    .profileComponent(
+      jest.requireActual('@/screens/devices/DeviceRow').DeviceRow,
+      ({ mac }) => mac,
+    ),
+}));
 
 const GESTURE_TIMEOUT_MS = 15_000;
 const JOINING_DEVICE = { mac: '00:00:5e:00:53:99', customName: 'Amplifier' };
@@ -119,7 +114,7 @@ describe('render counts with 250 devices', () => {
     const gateway = new FakeGateway({ scenario: 'large', deviceCount });
     gateway.controls.setTrafficFrozen(true);
     const context = await renderDevices({ gateway });
-    mockRecordRowRender.mockClear();
+    recordRender.mockClear();
     gateway.controls.clearRequestLog();
     return context;
   }
@@ -131,7 +126,7 @@ describe('render counts with 250 devices', () => {
     await advancePoll();
 
     expect(gateway.controls.getRequestLog()).toContain('getDevices');
-    expect(mockRecordRowRender).not.toHaveBeenCalled();
+    expect(recordRender).not.toHaveBeenCalled();
   });
 
   it('renders one row for one changed device', async () => {
@@ -140,7 +135,7 @@ describe('render counts with 250 devices', () => {
     gateway.controls.updateDevice(FAMILY_MACS.chromebook, { rateMbps: 77 });
     await advancePoll();
 
-    expect(mockRecordRowRender.mock.calls).toEqual([[FAMILY_MACS.chromebook]]);
+    expect(recordRender.mock.calls).toEqual([[FAMILY_MACS.chromebook]]);
   });
 
   it('renders no row while another tab is shown', async () => {
@@ -153,7 +148,7 @@ describe('render counts with 250 devices', () => {
     await advanceTime(5_000);
 
     expect(gateway.controls.getRequestLog()).toContain('getDevices');
-    expect(mockRecordRowRender).not.toHaveBeenCalled();
+    expect(recordRender).not.toHaveBeenCalled();
   });
 
   it('mounts as many rows as with 2,500 devices', async () => {

@@ -10,6 +10,7 @@ import { isPauseActive, NO_PAUSE, type PauseRule } from '@/domain/access';
 import { getDisplayName } from '@/domain/device';
 import { useRuntime } from '@/hooks/useRuntime';
 import { setDevicePause } from '@/store/actions/deviceActions';
+import { selectProfile } from '@/store/network/selectors';
 
 import { useDevice } from '../useDevice';
 import { ActionTile } from './ActionTile';
@@ -22,6 +23,7 @@ export function PauseAction({ mac }: { mac: string }) {
     name: getDisplayName(device),
     category: device.category,
     isPaused: isPauseActive(device, state.now),
+    profile: selectProfile(state, device.profileId),
     isOwnPhone: mac === state.info?.requesterMac,
   }));
   if (!target) return null;
@@ -52,6 +54,7 @@ export function PauseAction({ mac }: { mac: string }) {
         <PauseSheet
           name={target.name}
           leading={<IconTile icon={DEVICE_ICONS[target.category]} />}
+          profile={target.profile}
           includesOwnPhone={target.isOwnPhone}
           onPause={applyPause}
           onClose={() => setIsSheetOpen(false)}

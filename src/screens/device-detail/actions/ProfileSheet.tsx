@@ -7,22 +7,21 @@ import { useTranslation } from 'react-i18next';
 
 import { ProfileAvatar } from '@/components/network/ProfileAvatar';
 import { Button } from '@/components/ui/Button';
+import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { IconRing } from '@/components/ui/IconRing';
 import { ListCard } from '@/components/ui/ListCard';
 import { Sheet } from '@/components/ui/Sheet';
 import { getDisplayName } from '@/domain/device';
-import { LIST_LIMITS } from '@/domain/limits';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNetwork } from '@/hooks/useNetwork';
 import { useRuntime } from '@/hooks/useRuntime';
 import { assignDevice } from '@/store/actions/deviceActions';
+import { checkProfileCapacity } from '@/store/actions/profileActions';
 import { selectProfile } from '@/store/network/selectors';
-import { showErrorToast } from '@/store/overlay';
 
 import { useDevice } from '../useDevice';
 import { selectProfileChoices, type ProfileChoice } from './profileChoices';
-import { ProfileOption } from './ProfileOption';
 
 export function ProfileSheet({ mac, onClose }: { mac: string; onClose: () => void }) {
   const { t } = useTranslation();
@@ -50,10 +49,7 @@ export function ProfileSheet({ mac, onClose }: { mac: string; onClose: () => voi
   }
 
   function createProfile() {
-    const maxCount = LIST_LIMITS.profiles;
-    if (choices.length >= maxCount) {
-      return showErrorToast(runtime, t('profiles.profileLimit', { maxCount }));
-    }
+    if (!checkProfileCapacity(runtime)) return;
     onClose();
     navigation.navigate('ProfileEdit', { profileId: null, initialDeviceMacs: [mac] });
   }
@@ -78,17 +74,17 @@ export function ProfileSheet({ mac, onClose }: { mac: string; onClose: () => voi
     >
       <ListCard>
         {choices.map((choice) => (
-          <ProfileOption
+          <ChoiceRow
             key={choice.id}
-            avatar={<ProfileAvatar profile={choice} />}
+            leading={<ProfileAvatar profile={choice} />}
             title={choice.name}
             subtitle={choice.summary}
             isSelected={choice.id === assignedId}
             onPress={() => chooseProfile(choice)}
           />
         ))}
-        <ProfileOption
-          avatar={<IconRing icon={UserRoundX} iconColor="textSecondary" size={42} />}
+        <ChoiceRow
+          leading={<IconRing icon={UserRoundX} iconColor="textSecondary" size={42} />}
           title={t('deviceDetail.profile.none')}
           subtitle={t('deviceDetail.profile.noRules')}
           isSelected={assignedId === null}

@@ -1,8 +1,7 @@
-import Unplug from 'lucide-react-native/icons/unplug';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
-import { Notice } from '@/components/ui/Notice';
+import { InternetOutageNotice } from '@/components/network/InternetOutageNotice';
 import { Section } from '@/components/ui/Section';
 import { findWeakestHop, listConnectionHops } from '@/domain/connectionPath';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -39,14 +38,7 @@ export function ConnectionSection({ mac }: { mac: string }) {
   return (
     <Section title={t(`deviceDetail.connection.${isLive ? 'title' : 'lastKnownTitle'}`)}>
       <Path segments={segments} isLive={isLive} />
-      {isLive && isInternetDown && (
-        <Notice
-          icon={Unplug}
-          color="danger"
-          title={t('map.outage.title')}
-          message={t('map.outage.message')}
-        />
-      )}
+      {isLive && isInternetDown && <InternetOutageNotice />}
       {isLive && weakestHop && <ConnectionAdvice hop={weakestHop} />}
     </Section>
   );

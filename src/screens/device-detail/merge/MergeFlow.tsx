@@ -35,7 +35,7 @@ export function MergeFlow({ mac, initialPreviousMac, onClose }: MergeFlowProps) 
       getSubtitle={(candidate) =>
         joinDetails(
           getDeviceDescription(candidate),
-          t('deviceDetail.lastSeen', { time: formatTimestamp(candidate.lastSeen) }),
+          t('network.lastSeen', { time: formatTimestamp(candidate.lastSeen) }),
         )
       }
       onSelect={setPreviousMac}
