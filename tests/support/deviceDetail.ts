@@ -1,9 +1,9 @@
 import { screen, within } from '@testing-library/react-native';
 
+import { DEVICE_POLLING_PLAN } from '@/store/network/Poller';
+
 import { FakeGateway } from '../../dev/gateway/FakeGateway';
 import { advanceTime, fillField, pressButton, renderHome } from './renderApp';
-
-const POLL_INTERVAL_MS = 2_000;
 
 /** Opens the device named `name` from the map. `arrangeGateway` receives the gateway's controls. */
 export async function renderDeviceDetail(name, arrangeGateway) {
@@ -15,7 +15,7 @@ export async function renderDeviceDetail(name, arrangeGateway) {
 }
 
 export function advanceToNextPoll() {
-  return advanceTime(POLL_INTERVAL_MS);
+  return advanceTime(DEVICE_POLLING_PLAN.intervalMs);
 }
 
 export async function submitDeviceName(user, name) {

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { DEVICE_POLLING_PLAN } from '@/store/network/Poller';
+
 import { advanceTime, openTab, renderHome } from './renderApp';
 
-const POLL_INTERVAL_MS = 2_000;
 const FRAME_DURATION_MS = 17;
 const STAR_LABEL_PREFIX = /^(Prioritise|Remove priority from) /;
 
@@ -20,7 +21,7 @@ export async function advanceFrame() {
 }
 
 export async function advancePoll() {
-  await advanceTime(POLL_INTERVAL_MS);
+  await advanceTime(DEVICE_POLLING_PLAN.intervalMs);
   await advanceFrame();
 }
 

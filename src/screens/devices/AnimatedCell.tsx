@@ -4,7 +4,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { durationMs } from '@/design-system/motion';
 
-import { IsCellAnimatedContext } from './cellAnimationContext';
+import { IsCellAnimatedContext } from './listContexts';
 
 const FADE_IN = FadeIn.duration(durationMs.standard);
 

@@ -8,10 +8,10 @@ import type { DeviceFilter, DeviceListItem } from '@/domain/deviceList';
 import { useRuntime } from '@/hooks/useRuntime';
 
 import { AnimatedCell } from './AnimatedCell';
-import { IsCellAnimatedContext } from './cellAnimationContext';
 import { DeviceListControls } from './DeviceListControls';
 import { DeviceListEmptyState } from './DeviceListEmptyState';
 import { DeviceListItemView } from './DeviceListItemView';
+import { IsCellAnimatedContext, IsListInteractingContext } from './listContexts';
 import { useDeviceList } from './useDeviceList';
 import { useDisplayedList } from './useDisplayedList';
 import { useListInteraction } from './useListInteraction';
@@ -33,21 +33,23 @@ export function DeviceListView({ onRefresh }: { onRefresh: () => Promise<void> }
   const changeHandlers = { onQueryChange: setQuery, onFilterChange: setFilter };
   return (
     <IsCellAnimatedContext value={isAnimated}>
-      <FlashList
-        {...scrollProps}
-        {...interactionProps}
-        ref={listRef}
-        data={displayedList.items}
-        keyExtractor={(item) => item.key}
-        getItemType={(item) => item.type}
-        keyboardDismissMode="on-drag"
-        CellRendererComponent={AnimatedCell}
-        ListHeaderComponent={<DeviceListControls list={latestList} {...changeHandlers} />}
-        ListEmptyComponent={<DeviceListEmptyState list={displayedList} {...changeHandlers} />}
-        renderItem={({ item }) => (
-          <DeviceListItemView item={item} onInactiveExpandedChange={setIsInactiveExpanded} />
-        )}
-      />
+      <IsListInteractingContext value={isInteracting}>
+        <FlashList
+          {...scrollProps}
+          {...interactionProps}
+          ref={listRef}
+          data={displayedList.items}
+          keyExtractor={(item) => item.key}
+          getItemType={(item) => item.type}
+          keyboardDismissMode="on-drag"
+          CellRendererComponent={AnimatedCell}
+          ListHeaderComponent={<DeviceListControls list={latestList} {...changeHandlers} />}
+          ListEmptyComponent={<DeviceListEmptyState list={displayedList} {...changeHandlers} />}
+          renderItem={({ item }) => (
+            <DeviceListItemView item={item} onInactiveExpandedChange={setIsInactiveExpanded} />
+          )}
+        />
+      </IsListInteractingContext>
     </IsCellAnimatedContext>
   );
 }

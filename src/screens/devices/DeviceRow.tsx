@@ -12,13 +12,12 @@ import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/design-system/spacing';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
-import { useNetwork } from '@/hooks/useNetwork';
 import { useRuntime } from '@/hooks/useRuntime';
 import { togglePriority } from '@/store/actions/priorityActions';
 
-import { selectDeviceRowData } from './deviceRowData';
 import { DeviceRowDetails } from './DeviceRowDetails';
 import { formatDeviceRow } from './deviceRowText';
+import { useDeviceRowData } from './useDeviceRowData';
 
 export function DeviceRow({ mac }: { mac: string }) {
   const { t } = useTranslation();
@@ -26,7 +25,7 @@ export function DeviceRow({ mac }: { mac: string }) {
   const navigation = useNavigation();
   const formatters = useFormatters();
   const isCompact = useIsCompactLayout();
-  const device = useNetwork((state) => selectDeviceRowData(state, mac));
+  const device = useDeviceRowData(mac);
 
   // The list keeps a removed device's row until a touch ends, so that the rows below do not move.
   if (device === null) {

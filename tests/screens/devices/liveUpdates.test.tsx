@@ -9,7 +9,7 @@ import {
   renderDevices,
 } from '../../support/deviceList';
 import { recordRender } from '../../support/profileComponent';
-import { advanceTime, openTab } from '../../support/renderApp';
+import { advanceTime, openTab, pressButton } from '../../support/renderApp';
 
 jest.mock('@/screens/devices/DeviceRow', () => ({
   DeviceRow: jest
@@ -71,11 +71,43 @@ describe('during an interaction', () => {
     gateway.controls.disconnectDevice(FAMILY_MACS.doorbell);
     await advancePoll();
 
-    expect(getDeviceRow('Doorbell')).toHaveTextContent(/Last seen/);
+    expect(screen.getByRole('radio', { name: 'Offline 5' })).toBeOnTheScreen();
     expect(listDeviceNames()).toEqual(initialNames);
   });
 
-  it('keeps a row in the position of a removed device', async () => {
+  it('defers a badge, which can change the row height, until the touch ends', async () => {
+    const { gateway } = await renderDevices();
+    fireListEvents('touchStart');
+    gateway.controls.updateDevice(FAMILY_MACS.laptop, { paused: true });
+    await advancePoll();
+    expect(getDeviceRow('Laptop')).not.toHaveTextContent(/Paused/);
+
+    fireListEvents('touchEnd');
+    await advancePoll();
+
+    expect(getDeviceRow('Laptop')).toHaveTextContent(/Paused/);
+  });
+
+  it('updates the rate', async () => {
+    const { gateway } = await renderDevices();
+
+    fireListEvents('touchStart');
+    gateway.controls.updateDevice(FAMILY_MACS.laptop, { rateMbps: 420 });
+    await advancePoll();
+
+    expect(getDeviceRow('Laptop')).toHaveAccessibleName(/420 Mbps/);
+  });
+
+  it('updates a pressed star', async () => {
+    const { user } = await renderDevices();
+
+    fireListEvents('touchStart');
+    await pressButton(user, 'Prioritise iPad');
+
+    expect(screen.getByRole('button', { name: 'Remove priority from iPad' })).toBeOnTheScreen();
+  });
+
+  it('keeps a placeholder row for a removed device', async () => {
     const { gateway } = await renderDevices();
 
     fireListEvents('touchStart');

@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { DEFAULT_POLLING_PLAN } from '@/store/network/Poller';
+
 import { FAMILY_MACS } from '../../../dev/gateway/scenarios/familyIds';
 import { renderDevices } from '../../support/deviceList';
 import { advanceTime, fillField, pressButton } from '../../support/renderApp';
-
-const POLL_INTERVAL_MS = 5_000;
 
 async function renderPriority() {
   const context = await renderDevices();
@@ -48,7 +48,7 @@ it('omits priority devices from the picker', async () => {
 it('refuses to open the picker when every slot is taken', async () => {
   const { gateway, user } = await renderPriority();
   gateway.controls.updateDevice(FAMILY_MACS.ipad, { priorityRank: 3 });
-  await advanceTime(POLL_INTERVAL_MS);
+  await advanceTime(DEFAULT_POLLING_PLAN.intervalMs);
 
   await pressButton(user, 'Add device');
 
@@ -99,7 +99,7 @@ it('disables every write while the gateway is unreachable', async () => {
   const { gateway } = await renderPriority();
 
   gateway.controls.setReachable(false);
-  await advanceTime(POLL_INTERVAL_MS);
+  await advanceTime(DEFAULT_POLLING_PLAN.intervalMs);
 
   for (const name of [
     'Add device',
