@@ -66,7 +66,7 @@ function summarizeBonus(query: AccessQuery, access: AccessState): Partial<Access
 
   const regularAccess = getAccessState({ ...query, profile: { ...profile, bonusUntil: null } });
   const windowStartMs = regularAccess.scheduleWindow?.startMs ?? Infinity;
-  // Bonus time that has outlasted its schedule no longer affects access.
+  // Bonus time has no effect on access once no window starts before its end.
   if (windowStartMs >= access.bonusEndsAt.getTime()) return {};
   return {
     status: 'bonus',

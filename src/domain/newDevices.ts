@@ -7,35 +7,34 @@ import { isNewDevice } from './device';
 export interface DeviceReview {
   /** The devices to prompt for, newest first. */
   pendingDevices: ClientDevice[];
-  /** The addresses to add to `dismissedMacs`, so that they never raise a prompt later. */
+  /** The addresses to add to `reviewedMacs`, so that they never raise a prompt later. */
   knownMacs: string[];
 }
 
 interface DeviceReviewQuery {
   devices: ClientDevice[];
-  dismissedMacs: string[];
+  reviewedMacs: string[];
   ownPhoneMac: string | null;
   /** On the gateway's clock. */
   pairedAt: Date;
 }
 
 /**
- * Finds the new devices that follow no profile. Time matters only while `dismissedMacs` is empty,
+ * Finds the new devices that follow no profile. Time matters only while `reviewedMacs` is empty,
  * to recognise the existing household; after that, a device stays pending until the owner acts.
  */
 export function reviewDevices({
   devices,
-  dismissedMacs,
+  reviewedMacs,
   ownPhoneMac,
   pairedAt,
 }: DeviceReviewQuery): DeviceReview {
-  const householdDevices =
-    dismissedMacs.length === 0 ? listHouseholdDevices(devices, pairedAt) : [];
+  const householdDevices = reviewedMacs.length === 0 ? listHouseholdDevices(devices, pairedAt) : [];
   const householdMacs = new Set([ownPhoneMac, ...householdDevices.map(({ mac }) => mac)]);
   const isKnown = (device: ClientDevice) =>
     device.profileId !== null || householdMacs.has(device.mac);
 
-  const dismissedMacSet = new Set(dismissedMacs);
+  const dismissedMacSet = new Set(reviewedMacs);
   const candidates = devices.filter(({ mac, isGuest }) => !isGuest && !dismissedMacSet.has(mac));
   return {
     pendingDevices: candidates

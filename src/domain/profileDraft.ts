@@ -46,6 +46,23 @@ export function applyDraft(draft: ProfileDraft, saved: ProfileSettings): Profile
   };
 }
 
+/** An assignment that matches `saved` is not recorded, so that it cannot undo a later change. */
+export function setDraftAssignment(
+  draft: ProfileDraft,
+  saved: ProfileSettings,
+  mac: string,
+  isAssigned: boolean,
+): ProfileDraft {
+  const isAssignedByMac = { ...draft.isAssignedByMac, [mac]: isAssigned };
+  if (isAssigned === saved.deviceMacs.includes(mac)) delete isAssignedByMac[mac];
+  return { ...draft, isAssignedByMac };
+}
+
+/** True when nothing was edited or submitted since `createDraft`. */
+export function isDraftUnchanged(draft: ProfileDraft): boolean {
+  return isEqual(draft, createDraft(draft.base));
+}
+
 export function hasUnsavedEdits(draft: ProfileDraft, saved: ProfileSettings): boolean {
   return !isEqual(applyDraft(draft, saved), applyDraft(createDraft(saved), saved));
 }

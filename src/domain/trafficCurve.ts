@@ -5,7 +5,7 @@ import {
   type TrafficRates,
 } from './traffic';
 
-/** Keeps background traffic from filling the chart. */
+/** Prevents background traffic from filling the chart. */
 const MIN_SCALE_MBPS = 1;
 /** Keeps a constant rate below the top edge, where it would look like a limit. */
 const SCALE_TO_PEAK_RATIO = 1.15;

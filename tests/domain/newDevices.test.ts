@@ -12,7 +12,7 @@ function createDevice(mac, hoursAfterPairing, fields) {
 function getReview(devices, query) {
   const review = reviewDevices({
     devices,
-    dismissedMacs: [],
+    reviewedMacs: [],
     ownPhoneMac: null,
     pairedAt: PAIRED_AT,
     ...query,
@@ -39,13 +39,13 @@ it('lists the devices that joined after pairing, newest first, named or not', ()
 it('keeps a device pending after the pairing is renewed', () => {
   const devices = [createDevice('tv', -500), createDevice('phone', -100)];
 
-  expect(getReview(devices, { dismissedMacs: ['tv'] }).pendingMacs).toEqual(['phone']);
+  expect(getReview(devices, { reviewedMacs: ['tv'] }).pendingMacs).toEqual(['phone']);
 });
 
 it.each([
   ['a guest', { isGuest: true }, {}],
   ['an assigned device', { profileId: 'leo' }, {}],
-  ['a dismissed device', {}, { dismissedMacs: ['phone'] }],
+  ['a reviewed device', {}, { reviewedMacs: ['phone'] }],
   ["the owner's phone", {}, { ownPhoneMac: 'phone' }],
 ])('does not prompt for %s', (_description, fields, query) => {
   expect(getReview([createDevice('phone', 1, fields)], query).pendingMacs).toEqual([]);

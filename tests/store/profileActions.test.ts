@@ -1,6 +1,10 @@
 import { createDraft, NEW_PROFILE_SETTINGS } from '@/domain/profileDraft';
 import { assignDevice } from '@/store/actions/deviceActions';
-import { grantBonusTime, setProfilePause } from '@/store/actions/profileActions';
+import {
+  checkProfileCapacity,
+  grantBonusTime,
+  setProfilePause,
+} from '@/store/actions/profileActions';
 import {
   deleteProfile,
   getConflict,
@@ -124,6 +128,22 @@ describe('saveProfile', () => {
   });
 });
 
+it.each([
+  [49, true, undefined],
+  [50, false, 'You can have up to 50 profiles. Delete one first.'],
+])(
+  'with %i profiles, checkProfileCapacity is %s',
+  async (profileCount, expectedResult, expectedMessage) => {
+    const draft = createDraft({ ...NEW_PROFILE_SETTINGS, name: 'Ada' });
+    for (let index = controls.getState().profiles.length; index < profileCount; index += 1) {
+      await saveProfile(runtime, { profileId: `profile-${index}`, draft });
+    }
+
+    expect(checkProfileCapacity(runtime)).toBe(expectedResult);
+    expect(runtime.overlay.getState().toast?.message).toBe(expectedMessage);
+  },
+);
+
 it('restores a profile and its devices when the deletion is refused', async () => {
   controls.rejectNextWrite({ status: 409, message: 'Try again in a minute.' });
 
@@ -153,7 +173,7 @@ it("adds up two pending bonus grants on the gateway's clock", async () => {
   expect(controls.getProfile(leo)).toMatchObject(createBonus('Tue 21:55'));
 });
 
-it('says that the profile was deleted when a pause finds it missing', async () => {
+it('reports the deletion when the paused profile no longer exists', async () => {
   controls.removeProfile(leo);
 
   await setProfilePause(runtime, leo, createPause());

@@ -11,7 +11,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useNetwork } from '@/hooks/useNetwork';
 import { useRuntime } from '@/hooks/useRuntime';
 import { formatDurationChoice } from '@/i18n/formatters';
-import { selectTimeZone } from '@/store/network/selectors';
+import { selectIsLive, selectTimeZone } from '@/store/network/selectors';
 
 import { ConfirmationSheet } from '../ui/ConfirmationSheet';
 import { layoutStyles } from '../ui/layoutStyles';
@@ -48,6 +48,7 @@ export function PauseSheet({
   const { t } = useTranslation();
   const { network } = useRuntime();
   const { formatLabelledHomeTime } = useFormatters();
+  const isLive = useNetwork(selectIsLive);
   const now = useNetwork((state) => state.now);
   const timeZone = useNetwork(selectTimeZone);
   const nextMorning = getNextMorning(now, timeZone);
@@ -97,6 +98,7 @@ export function PauseSheet({
             key={minutes}
             label={formatDurationChoice(minutes)}
             detail={formatEnd(addMinutes(now, minutes))}
+            isDisabled={!isLive}
             onPress={() => choosePauseEnd(minutes)}
           />
         ))}
@@ -104,11 +106,13 @@ export function PauseSheet({
           <OptionButton
             label={t('network.pause.untilMorning')}
             detail={formatEnd(nextMorning)}
+            isDisabled={!isLive}
             onPress={() => choosePauseEnd(nextMorning)}
           />
         )}
         <OptionButton
           label={t('network.pause.untilResumed')}
+          isDisabled={!isLive}
           onPress={() => choosePauseEnd(null)}
         />
       </View>

@@ -123,7 +123,11 @@ export const deviceDetail = {
       history: 'Usage and activity',
       since: 'since {{time}}',
       message: "The earlier device leaves your list. This can't be undone.",
-      ownPhone: "The phone you're holding will lose the internet over Wi-Fi straight away.",
+      ownPhone: {
+        blockedNow: "The phone you're holding will lose the internet over Wi-Fi straight away.",
+        blockedLater:
+          "The phone you're holding will next lose the internet over Wi-Fi at {{time}}.",
+      },
       confirm: 'Merge devices',
     },
     done: 'Merged with {{name}}',

@@ -10,8 +10,9 @@ import { selectDeviceAccess, selectIsLive } from '@/store/network/selectors';
 export function selectStatusPill(state: NetworkState, device: ClientDevice): PillProps {
   if (!device.online) return { label: t('network.offline'), color: 'textSecondary' };
   const { blockReason } = selectDeviceAccess(state, device);
-  if (blockReason)
+  if (blockReason) {
     return { label: t(`network.block.${blockReason}`), ...BLOCK_BADGES[blockReason] };
+  }
   return selectIsLive(state)
     ? { label: t('network.online'), color: 'accent', hasDot: true }
     : { label: t('deviceDetail.status.wasOnline'), color: 'textSecondary' };

@@ -23,7 +23,7 @@ export interface CardDragOptions {
   mac: string;
   index: number;
   cardCount: number;
-  /** The order on screen. During a drag it runs ahead of the store. */
+  /** The order on screen. During a drag it differs from the store's. */
   displayedOrder: SharedValue<string[]>;
   /** The distance between the tops of two slots. */
   slotStride: number;

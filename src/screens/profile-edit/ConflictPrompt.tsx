@@ -10,7 +10,7 @@ import type { ProfileConflict } from '@/store/actions/profileSettingsActions';
 
 import type { ProfileEditor } from './useProfileEditor';
 
-/** A notice as soon as a poll reveals another phone's change, and a sheet when Save meets it. */
+/** A notice when a poll detects another phone's change, and a sheet when a save is refused. */
 export function ConflictPrompt({ editor }: { editor: ProfileEditor }) {
   const { t } = useTranslation();
 

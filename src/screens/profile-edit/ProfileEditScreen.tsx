@@ -55,10 +55,7 @@ export function ProfileEditScreen({ route }: RootScreenProps<'ProfileEdit'>) {
         ) : (
           <NameField {...nameProps} autoFocus={editor.isNew} />
         )}
-        <SchedulesSection
-          schedules={fields.schedules}
-          onChange={(schedules) => updateFields({ schedules })}
-        />
+        <SchedulesSection editor={editor} />
         <FilterSection
           filterLevel={fields.filterLevel}
           onChange={(filterLevel) => updateFields({ filterLevel })}

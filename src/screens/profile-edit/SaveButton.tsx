@@ -9,8 +9,9 @@ import type { ProfileEditor } from './useProfileEditor';
 export function SaveButton({ editor }: { editor: ProfileEditor }) {
   const { t } = useTranslation();
   const colors = useColors();
-  if (editor.isSaving)
+  if (editor.isSaving) {
     return <ActivityIndicator aria-label={t('profileEdit.saving')} color={colors.accent} />;
+  }
 
   return (
     <TextButton

@@ -46,13 +46,13 @@ export function ScheduleSheet({
   }
 
   function submitSchedule() {
-    onClose();
     onSubmit({ ...schedule, name: normalizeName(schedule.name) });
+    onClose();
   }
 
   function deleteSchedule() {
-    onClose();
     onDelete();
+    onClose();
   }
 
   if (isConfirmingDiscard) {

@@ -14,24 +14,28 @@ import { PresetChips } from './PresetChips';
 import { suggestPreset, type SchedulePreset } from './schedulePresets';
 import { ScheduleRow } from './ScheduleRow';
 import { ScheduleSheet } from './ScheduleSheet';
+import type { ProfileEditor } from './useProfileEditor';
 import { WeekView } from './WeekView';
 
-interface SchedulesSectionProps {
-  schedules: Schedule[];
-  onChange: (schedules: Schedule[]) => void;
-}
-
-export function SchedulesSection({ schedules, onChange }: SchedulesSectionProps) {
+export function SchedulesSection({ editor }: { editor: ProfileEditor }) {
   const { t } = useTranslation();
   const { random, haptics } = useRuntime().services;
   const [editedSchedule, setEditedSchedule] = useState<Schedule | null>(null);
   const [isAdditionRefused, setIsAdditionRefused] = useState(false);
+  const { schedules } = editor.fields;
+  const setSchedules = (nextSchedules: Schedule[]) =>
+    editor.updateFields({ schedules: nextSchedules });
 
   function openSchedule(schedule: Schedule) {
-    // Starts the draft, so that a poll cannot replace `schedules` beneath the open sheet.
-    onChange(schedules);
+    // Without a draft, a poll could replace `schedules` while the sheet is open.
+    editor.startDraft();
     setIsAdditionRefused(false);
     setEditedSchedule(schedule);
+  }
+
+  function closeSchedule() {
+    editor.discardUnchangedDraft();
+    setEditedSchedule(null);
   }
 
   function addSchedule(preset: SchedulePreset) {
@@ -77,9 +81,9 @@ export function SchedulesSection({ schedules, onChange }: SchedulesSectionProps)
         <ScheduleSheet
           initialSchedule={editedSchedule}
           isNew={!schedules.some(({ id }) => id === editedSchedule.id)}
-          onSubmit={(schedule) => onChange(upsertRecords(schedules, [schedule]))}
-          onDelete={() => onChange(schedules.filter(({ id }) => id !== editedSchedule.id))}
-          onClose={() => setEditedSchedule(null)}
+          onSubmit={(schedule) => setSchedules(upsertRecords(schedules, [schedule]))}
+          onDelete={() => setSchedules(schedules.filter(({ id }) => id !== editedSchedule.id))}
+          onClose={closeSchedule}
         />
       )}
     </Section>

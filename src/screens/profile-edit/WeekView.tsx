@@ -23,7 +23,7 @@ const DAY_LABEL_WIDTH = 34;
 export function WeekView({ schedules }: { schedules: Schedule[] }) {
   const formatters = useFormatters();
   const weekdays = listWeekdays(useFirstWeekday());
-  const now = useNetwork((state) => getWeekPosition(state.now, selectTimeZone(state)));
+  const weekPosition = useNetwork((state) => getWeekPosition(state.now, selectTimeZone(state)));
   const labelWidth =
     DAY_LABEL_WIDTH * Math.min(useWindowDimensions().fontScale, LIMITED_FONT_SCALE);
 
@@ -31,7 +31,7 @@ export function WeekView({ schedules }: { schedules: Schedule[] }) {
     <Card style={styles.card}>
       {weekdays.map((weekday) => {
         const segments = listScheduleSegments(schedules, weekday);
-        const isToday = weekday === now.weekday;
+        const isToday = weekday === weekPosition.weekday;
         return (
           <View
             key={weekday}
@@ -50,7 +50,7 @@ export function WeekView({ schedules }: { schedules: Schedule[] }) {
             <View style={layoutStyles.fill}>
               <TimelineTrack
                 segments={segments}
-                nowMinute={isToday ? now.minuteOfDay : undefined}
+                nowMinute={isToday ? weekPosition.minuteOfDay : undefined}
               />
             </View>
           </View>

@@ -9,7 +9,9 @@ import {
   createDraft,
   hasConflict,
   hasUnsavedEdits,
+  isDraftUnchanged,
   NEW_PROFILE_SETTINGS,
+  setDraftAssignment,
   type ProfileFields,
 } from '@/domain/profileDraft';
 import { useNetwork } from '@/hooks/useNetwork';
@@ -44,8 +46,9 @@ export function useProfileEditor(params: RootStackParamList['ProfileEdit']) {
   const saved = useNetwork((state) => selectProfileSettings(state, profileId));
 
   const draft = startedDraft ?? createDraft(saved ?? NEW_PROFILE_SETTINGS);
-  const settings = applyDraft(draft, saved ?? draft.base);
-  const hasEdits = hasUnsavedEdits(draft, saved ?? draft.base);
+  const lastKnownSettings = saved ?? draft.base;
+  const settings = applyDraft(draft, lastKnownSettings);
+  const hasEdits = hasUnsavedEdits(draft, lastKnownSettings);
   const isDeleted = !isNew && !saved;
 
   // Leaving from an effect lets `UnsavedChangesGuard` render with no unsaved changes first.
@@ -66,14 +69,20 @@ export function useProfileEditor(params: RootStackParamList['ProfileEdit']) {
     setDraft({ ...draft, submittedFields: [...draft.submittedFields, draft.fields] });
     const result = await saveProfile(runtime, { profileId, draft, isOverwrite });
     setStatus(result.isSuccess ? 'closing' : 'editing');
-    if (result.isSuccess)
+    if (result.isSuccess) {
       showSuccessToast(runtime, t('profileEdit.saved', { name: settings.name }));
-    else setRefusedConflict(getConflict(result.error));
+    } else {
+      setRefusedConflict(getConflict(result.error));
+    }
   }
 
   function discardDraft() {
     setRefusedConflict(null);
     setDraft(null);
+  }
+
+  function discardUnchangedDraft() {
+    if (!isNew) setDraft((current) => (current && isDraftUnchanged(current) ? null : current));
   }
 
   function deleteAndClose() {
@@ -92,7 +101,7 @@ export function useProfileEditor(params: RootStackParamList['ProfileEdit']) {
     isSaving: status === 'saving',
     hasUnsavedChanges: status === 'saving' || (status === 'editing' && hasEdits),
     canSave: isLive && (hasEdits || isDeleted || isNew) && validateName(draft.fields.name) === null,
-    /** A conflict that a poll has revealed. */
+    /** A conflict that a poll has detected. */
     polledConflict: getPolledConflict(),
     /** The conflict for which the gateway refused the last save. */
     refusedConflict,
@@ -100,9 +109,11 @@ export function useProfileEditor(params: RootStackParamList['ProfileEdit']) {
     updateFields: (changes: Partial<ProfileFields>) =>
       setDraft({ ...draft, fields: { ...draft.fields, ...changes } }),
     setDeviceAssigned: (mac: string, isAssigned: boolean) =>
-      setDraft({ ...draft, isAssignedByMac: { ...draft.isAssignedByMac, [mac]: isAssigned } }),
+      setDraft(setDraftAssignment(draft, lastKnownSettings, mac, isAssigned)),
+    startDraft: () => setDraft(draft),
     saveDraft,
     discardDraft,
+    discardUnchangedDraft,
     deleteAndClose,
   };
 }

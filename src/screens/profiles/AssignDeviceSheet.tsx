@@ -16,7 +16,8 @@ import { isPrivateMac } from '@/domain/macAddress';
 import { useNetwork } from '@/hooks/useNetwork';
 import { useRuntime } from '@/hooks/useRuntime';
 import { assignDevice } from '@/store/actions/deviceActions';
-import { dismissNewDevices } from '@/store/actions/profileActions';
+import { markDevicesReviewed } from '@/store/actions/deviceReviewActions';
+import { selectIsLive } from '@/store/network/selectors';
 import { showSuccessToast } from '@/store/overlay';
 
 import type { NewDevice } from './useNewDevices';
@@ -33,18 +34,20 @@ export function AssignDeviceSheet({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runtime = useRuntime();
+  const isLive = useNetwork(selectIsLive);
   const profiles = useNetwork((state) => state.profiles);
 
   async function assignToProfile({ id, name }: Profile) {
     onClose();
     const { isSuccess } = await assignDevice(runtime, mac, id);
-    if (isSuccess)
+    if (isSuccess) {
       showSuccessToast(runtime, t('profiles.newDevices.assigned', { deviceName, name }));
+    }
   }
 
   function leaveUnassigned() {
     onClose();
-    void dismissNewDevices(runtime, [mac]);
+    void markDevicesReviewed(runtime, [mac]);
   }
 
   function openDeviceDetail() {
@@ -64,6 +67,7 @@ export function AssignDeviceSheet({
             leading={<ProfileAvatar profile={profile} />}
             title={profile.name}
             aria-label={profile.name}
+            isDisabled={!isLive}
             onPress={() => assignToProfile(profile)}
           />
         ))}

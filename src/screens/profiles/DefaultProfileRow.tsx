@@ -53,6 +53,7 @@ export function DefaultProfileRow({ profiles }: { profiles: Profile[] }) {
               title={t('profiles.defaultProfile.none')}
               subtitle={t('profiles.defaultProfile.noneDetail')}
               isSelected={!defaultProfile}
+              isDisabled={!isLive}
               onPress={() => chooseProfile(undefined)}
             />
             {profiles.map((profile) => (
@@ -61,6 +62,7 @@ export function DefaultProfileRow({ profiles }: { profiles: Profile[] }) {
                 title={profile.name}
                 subtitle={t(`profiles.card.filter.${profile.filterLevel}`)}
                 isSelected={profile === defaultProfile}
+                isDisabled={!isLive}
                 onPress={() => chooseProfile(profile)}
               />
             ))}

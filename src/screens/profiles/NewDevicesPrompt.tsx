@@ -6,7 +6,7 @@ import { DevicePickerSheet } from '@/components/network/DevicePickerSheet';
 import { Notice } from '@/components/ui/Notice';
 import { useNetwork } from '@/hooks/useNetwork';
 import { useRuntime } from '@/hooks/useRuntime';
-import { dismissNewDevices } from '@/store/actions/profileActions';
+import { markDevicesReviewed } from '@/store/actions/deviceReviewActions';
 import { selectIsLive } from '@/store/network/selectors';
 
 import { AssignDeviceSheet } from './AssignDeviceSheet';
@@ -48,7 +48,7 @@ export function NewDevicesPrompt() {
             {
               label: t('profiles.newDevices.dismiss', { count }),
               color: 'textSecondary',
-              onPress: () => dismissNewDevices(runtime, macs),
+              onPress: () => markDevicesReviewed(runtime, macs),
             },
           ]}
         />

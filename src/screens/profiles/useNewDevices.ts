@@ -7,7 +7,7 @@ import { reviewDevices } from '@/domain/newDevices';
 import { useNetwork } from '@/hooks/useNetwork';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSession } from '@/hooks/useSession';
-import { dismissNewDevices } from '@/store/actions/profileActions';
+import { markDevicesReviewed } from '@/store/actions/deviceReviewActions';
 import { selectDevices } from '@/store/network/selectors';
 
 export interface NewDevice {
@@ -15,15 +15,15 @@ export interface NewDevice {
   name: string;
 }
 
-/** The devices that wait for a profile, newest first. It records all others as known. */
+/** The unreviewed devices without a profile, newest first. Marks the known ones as reviewed. */
 export function useNewDevices(): NewDevice[] {
   const runtime = useRuntime();
-  const dismissedMacs = useStore(runtime.preferences, (state) => state.dismissedDeviceMacs);
+  const reviewedMacs = useStore(runtime.preferences, (state) => state.dismissedDeviceMacs);
   const pairedAt = useSession((state) => state.pairing?.pairedAt);
   const { newDevices, knownMacs } = useNetwork((state) => {
     const review = reviewDevices({
       devices: selectDevices(state),
-      dismissedMacs,
+      reviewedMacs,
       ownPhoneMac: state.info?.requesterMac ?? null,
       pairedAt: pairedAt ? addMilliseconds(pairedAt, state.clockOffsetMs) : state.now,
     });
@@ -38,7 +38,7 @@ export function useNewDevices(): NewDevice[] {
   });
 
   useEffect(() => {
-    if (knownMacs.length > 0) void dismissNewDevices(runtime, knownMacs);
+    if (knownMacs.length > 0) void markDevicesReviewed(runtime, knownMacs);
   }, [runtime, knownMacs]);
 
   return newDevices;

@@ -4,6 +4,7 @@ import { mergeDeviceRecords } from '@/domain/deviceMerge';
 import { runOptimisticWrite } from '../network/optimisticWrite';
 import { applyAffectedRecords, patchDevice, type NetworkSnapshot } from '../network/snapshot';
 import type { Runtime } from '../runtime';
+import { clearDeviceReview, isDeviceReviewed, markDevicesReviewed } from './deviceReviewActions';
 import { applyPriorityOrder, selectPriorityMacs } from './priorityActions';
 
 /** A null `customName` returns the device to its automatic name. */
@@ -33,21 +34,29 @@ export function assignDevice(runtime: Runtime, mac: string, profileId: string | 
 }
 
 /** The gateway refuses this for an online device. */
-export function deleteDevice(runtime: Runtime, mac: string) {
-  return runOptimisticWrite(runtime, {
+export async function deleteDevice(runtime: Runtime, mac: string) {
+  const result = await runOptimisticWrite(runtime, {
     applyChange: (snapshot) => omitDevice(snapshot, mac),
     sendRequest: (gateway) => gateway.deleteDevice(mac),
     applyResponse: applyAffectedRecords,
   });
+  // If the device rejoins, it has lost its profile and must raise a prompt.
+  if (result.isSuccess) void clearDeviceReview(runtime, mac);
+  return result;
 }
 
 /** Moves the settings and history of `previousMac` to `mac`, and deletes `previousMac`. */
-export function mergeDevices(runtime: Runtime, mac: string, previousMac: string) {
-  return runOptimisticWrite(runtime, {
+export async function mergeDevices(runtime: Runtime, mac: string, previousMac: string) {
+  const result = await runOptimisticWrite(runtime, {
     applyChange: (snapshot) => applyMerge(snapshot, mac, previousMac),
     sendRequest: (gateway) => gateway.mergeDevices(mac, previousMac),
     applyResponse: applyAffectedRecords,
   });
+  if (result.isSuccess && isDeviceReviewed(runtime, previousMac)) {
+    void markDevicesReviewed(runtime, [mac]);
+    void clearDeviceReview(runtime, previousMac);
+  }
+  return result;
 }
 
 function applyMerge(snapshot: NetworkSnapshot, mac: string, previousMac: string): NetworkSnapshot {

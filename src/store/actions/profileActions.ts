@@ -10,7 +10,6 @@ import { runOptimisticWrite } from '../network/optimisticWrite';
 import { selectProfile, selectTimeZone } from '../network/selectors';
 import { applyAffectedRecords } from '../network/snapshot';
 import { showErrorToast } from '../overlay';
-import { updatePreferences } from '../preferences';
 import type { Runtime } from '../runtime';
 
 interface AccessWrite {
@@ -58,14 +57,6 @@ export function setHomeTimeZone(runtime: Runtime, name: string) {
       ...snapshot,
       info: snapshot.info && { ...snapshot.info, timeZone },
     }),
-  });
-}
-
-/** Stops the Profiles tab from prompting to assign these devices. */
-export function dismissNewDevices(runtime: Runtime, macs: string[]) {
-  const { dismissedDeviceMacs } = runtime.preferences.getState();
-  return updatePreferences(runtime, {
-    dismissedDeviceMacs: [...new Set([...dismissedDeviceMacs, ...macs])],
   });
 }
 

@@ -1,18 +1,16 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { FAMILY_MACS, FAMILY_PROFILE_IDS } from '../../../dev/gateway/scenarios/familyIds';
-import { BEDTIME, FRIDAY, SUNDAY } from '../../support/profileFixtures';
 import { fillField, pressButton } from '../../support/renderApp';
-import { getProfileCard, renderProfiles, waitForPoll } from '../../support/renderProfiles';
+import {
+  getProfileCard,
+  renderLeoEditor,
+  renderProfiles,
+  toggleCheckbox,
+  waitForPoll,
+} from '../../support/renderProfiles';
 
 const { leo } = FAMILY_PROFILE_IDS;
-
-async function renderLeoEditor({ schedules = [BEDTIME], localeSettings } = {}) {
-  const arrangeGateway = ({ updateProfile }) => updateProfile(leo, { schedules });
-  const app = await renderProfiles({ arrangeGateway, localeSettings });
-  await app.user.press(getProfileCard('Leo'));
-  return app;
-}
 
 async function renderDraftNamedLeon() {
   const app = await renderLeoEditor();
@@ -20,13 +18,6 @@ async function renderDraftNamedLeon() {
   await fillField(app.user, 'Name', 'Leon');
   return app;
 }
-
-async function pickTime(user, buttonName, time) {
-  await pressButton(user, buttonName);
-  fireEvent(screen.getByTestId('time-picker'), 'change', time);
-}
-
-const toggleCheckbox = (user, name) => user.press(screen.getByRole('checkbox', { name }));
 
 it('creates a profile with a trimmed name, a preset, a filter and a device', async () => {
   const { user } = await renderProfiles();
@@ -90,90 +81,6 @@ it('deletes a profile after a confirmation and keeps its device', async () => {
   expect(controls.getDevice(FAMILY_MACS.ipad).profileId).toBeNull();
 });
 
-describe('schedules', () => {
-  const schedules = [{ ...BEDTIME, days: [FRIDAY], end: '23:00' }];
-
-  it('draws an unsaved overnight window on both days', async () => {
-    const { user } = await renderLeoEditor({ schedules });
-
-    await pressButton(user, /^Bedtime/);
-    await pickTime(user, /^Back on/, '08:00');
-    await pressButton(user, 'Done');
-
-    expect(screen.getByText('Fri · 21:00 to 08:00 next day')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Friday: off from 21:00 to 00:00')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Saturday: off from 00:00 to 08:00')).toBeOnTheScreen();
-  });
-
-  it('refuses equal start and end times', async () => {
-    const { user } = await renderLeoEditor();
-
-    await pressButton(user, /^Bedtime/);
-    await pickTime(user, /^Off from/, '07:00');
-
-    expect(screen.getByRole('alert')).toHaveTextContent(/^Choose different times/);
-    expect(screen.getByRole('button', { name: 'Done' })).toBeDisabled();
-  });
-
-  it('refuses a schedule without days', async () => {
-    const { user } = await renderLeoEditor({ schedules });
-
-    await pressButton(user, /^Bedtime/);
-    await toggleCheckbox(user, 'Friday');
-
-    expect(screen.getByRole('alert')).toHaveTextContent('Choose at least one day.');
-    expect(screen.getByRole('button', { name: 'Done' })).toBeDisabled();
-  });
-
-  it('refuses an eleventh schedule', async () => {
-    const { user } = await renderLeoEditor({
-      schedules: Array.from({ length: 10 }, (_, index) => ({ ...BEDTIME, id: String(index) })),
-    });
-
-    await pressButton(user, 'Add schedule');
-
-    expect(screen.getByRole('alert')).toHaveTextContent(/up to 10 schedules/);
-  });
-
-  it('deletes a schedule on Save', async () => {
-    const { controls, user } = await renderLeoEditor();
-
-    await pressButton(user, /^Bedtime/);
-    await pressButton(user, 'Delete schedule');
-    await pressButton(user, 'Save');
-
-    expect(controls.getProfile(leo).schedules).toEqual([]);
-  });
-
-  it("orders the day chips by the locale's week", async () => {
-    const { user } = await renderLeoEditor({ localeSettings: { firstWeekday: SUNDAY } });
-
-    await pressButton(user, /^Bedtime/);
-
-    expect(screen.getAllByRole('checkbox')[0]).toHaveAccessibleName('Sunday');
-  });
-
-  it("labels the times when the phone's offset differs", async () => {
-    const { controls } = await renderLeoEditor({ schedules });
-
-    controls.setTimeZone('Asia/Kolkata');
-    await waitForPoll();
-
-    expect(screen.getByText('Fri · 21:00 to 23:00 · home time')).toBeOnTheScreen();
-  });
-
-  it('keeps the edits of a sheet that was closed by accident', async () => {
-    const { phone, user } = await renderLeoEditor();
-    await pressButton(user, /^Bedtime/);
-    await fillField(user, 'Schedule name', 'Lights out');
-
-    await act(async () => phone.pressBackButton());
-    await pressButton(user, 'Keep editing');
-
-    expect(screen.getByLabelText('Schedule name')).toHaveDisplayValue('Lights out');
-  });
-});
-
 describe('a draft', () => {
   it('survives a failed save and the polls after it', async () => {
     const { controls, user } = await renderDraftNamedLeon();
@@ -202,6 +109,22 @@ describe('a draft', () => {
     await pressButton(user, 'Discard changes');
 
     expect(getProfileCard('Leo')).toBeOnTheScreen();
+  });
+
+  it('does not unassign a device that was selected and deselected before it joined', async () => {
+    const { controls, user } = await renderDraftNamedLeon();
+    await pressButton(user, 'Choose devices');
+    await toggleCheckbox(user, /^Kindle/);
+    await toggleCheckbox(user, /^Kindle/);
+    await pressButton(user, 'Done');
+    controls.updateDevice(FAMILY_MACS.kindle, { profileId: leo });
+
+    await pressButton(user, 'Save');
+
+    expect(controls.getProfile(leo)).toMatchObject({
+      name: 'Leon',
+      deviceMacs: [FAMILY_MACS.ipad, FAMILY_MACS.kindle],
+    });
   });
 
   it('cannot be saved offline', async () => {
@@ -237,6 +160,17 @@ describe('a draft', () => {
 });
 
 describe('when another phone changes the profile', () => {
+  it('shows its version if a schedule was opened but not edited', async () => {
+    const { controls, user } = await renderLeoEditor();
+    await pressButton(user, /^Bedtime/);
+    await pressButton(user, 'Done');
+
+    controls.updateProfile(leo, { name: 'Leopold' });
+    await waitForPoll();
+
+    expect(screen.getByRole('button', { name: 'Rename Leopold' })).toBeOnTheScreen();
+  });
+
   it('reloads its version', async () => {
     const { controls, user } = await renderDraftNamedLeon();
     controls.updateProfile(leo, { name: 'Leopold' });

@@ -18,7 +18,7 @@ import { useNetwork } from '@/hooks/useNetwork';
 import { useRuntime } from '@/hooks/useRuntime';
 import { assignDevice } from '@/store/actions/deviceActions';
 import { checkProfileCapacity } from '@/store/actions/profileActions';
-import { selectProfile } from '@/store/network/selectors';
+import { selectIsLive, selectProfile } from '@/store/network/selectors';
 
 import { useDevice } from '../useDevice';
 import { selectProfileChoices, type ProfileChoice } from './profileChoices';
@@ -28,6 +28,7 @@ export function ProfileSheet({ mac, onClose }: { mac: string; onClose: () => voi
   const runtime = useRuntime();
   const navigation = useNavigation();
   const formatters = useFormatters();
+  const isLive = useNetwork(selectIsLive);
   const deviceName = useDevice(mac, getDisplayName);
   const assignedId = useDevice(
     mac,
@@ -80,6 +81,7 @@ export function ProfileSheet({ mac, onClose }: { mac: string; onClose: () => voi
             title={choice.name}
             subtitle={choice.summary}
             isSelected={choice.id === assignedId}
+            isDisabled={!isLive}
             onPress={() => chooseProfile(choice)}
           />
         ))}
@@ -88,6 +90,7 @@ export function ProfileSheet({ mac, onClose }: { mac: string; onClose: () => voi
           title={t('deviceDetail.profile.none')}
           subtitle={t('deviceDetail.profile.noRules')}
           isSelected={assignedId === null}
+          isDisabled={!isLive}
           onPress={() => assignProfile(null)}
         />
       </ListCard>
@@ -95,6 +98,7 @@ export function ProfileSheet({ mac, onClose }: { mac: string; onClose: () => voi
         variant="secondary"
         icon={Plus}
         label={t('profiles.newProfile')}
+        isDisabled={!isLive}
         onPress={createProfile}
       />
     </Sheet>

@@ -3,7 +3,8 @@ import { t } from 'i18next';
 import type { Profile } from '@/api/gateway/generated/types';
 import { joinDetails, type Formatters } from '@/i18n/formatters';
 import type { NetworkState } from '@/store/network/NetworkStore';
-import { selectDevices, selectProfileAccess } from '@/store/network/selectors';
+import { selectProfileDevices } from '@/store/network/profileSelectors';
+import { selectProfileAccess } from '@/store/network/selectors';
 
 export interface ProfileChoice extends Pick<Profile, 'id' | 'name'> {
   summary: string;
@@ -16,15 +17,14 @@ export function selectProfileChoices(
   mac: string,
   formatters: Formatters,
 ): ProfileChoice[] {
-  const devices = selectDevices(state);
   const isOwnPhone = mac === state.info?.requesterMac;
   return state.profiles.map((profile) => {
-    const count = devices.filter((device) => device.profileId === profile.id).length;
+    const deviceCount = selectProfileDevices(state, profile.id).length;
     return {
       id: profile.id,
       name: profile.name,
       summary: joinDetails(
-        t('format.deviceCount', { count }),
+        t('format.deviceCount', { count: deviceCount }),
         selectProfileAccess(state, profile).isBlocked && t('deviceDetail.profile.blockedNow'),
       ),
       ownPhoneWarning: isOwnPhone ? getBlockWarning(state, profile, formatters) : null,

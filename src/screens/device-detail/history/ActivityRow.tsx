@@ -33,7 +33,7 @@ export function ActivityRow({ event }: { event: DeviceEvent }) {
   );
 }
 
-/** An event outlives its nodes, so either name may be missing. */
+/** Either node may have been removed since the event, and then has no name. */
 function describeEvent(snapshot: NetworkSnapshot, event: DeviceEvent) {
   const { kind, band } = event;
   const name = selectNode(snapshot, event.nodeId)?.name;

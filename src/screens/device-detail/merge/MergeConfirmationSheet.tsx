@@ -37,11 +37,8 @@ export function MergeConfirmationSheet({ mac, previous, onClose }: MergeConfirma
   const formatters = useFormatters();
   const isLive = useNetwork(selectIsLive);
   const rows = useNetwork((state) => listInheritedSettings(state, previous, formatters));
-  const isOwnPhoneBlocked = useDevice(
-    mac,
-    (device, state) =>
-      mac === state.info?.requesterMac &&
-      selectDeviceAccess(state, mergeDeviceRecords(device, previous)).isBlocked,
+  const ownPhoneWarning = useDevice(mac, (device, state) =>
+    getOwnPhoneWarning(state, mergeDeviceRecords(device, previous), formatters),
   );
   const name = getDisplayName(previous);
 
@@ -63,13 +60,7 @@ export function MergeConfirmationSheet({ mac, previous, onClose }: MergeConfirma
           <DetailRow key={row.label} {...row} />
         ))}
       </ListCard>
-      {isOwnPhoneBlocked && (
-        <Notice
-          icon={Smartphone}
-          color="warning"
-          message={t('deviceDetail.merge.confirmation.ownPhone')}
-        />
-      )}
+      {ownPhoneWarning && <Notice icon={Smartphone} color="warning" message={ownPhoneWarning} />}
       <AppText variant="secondary" color="textSecondary" isCentered>
         {t('deviceDetail.merge.confirmation.message')}
       </AppText>
@@ -83,6 +74,20 @@ export function MergeConfirmationSheet({ mac, previous, onClose }: MergeConfirma
       </View>
     </Sheet>
   );
+}
+
+/** Null unless `mergedDevice` is the requesting phone and is blocked now or later. */
+function getOwnPhoneWarning(
+  state: NetworkState,
+  mergedDevice: ClientDevice,
+  { formatLabelledHomeTime }: Formatters,
+): string | null {
+  if (mergedDevice.mac !== state.info?.requesterMac) return null;
+  const { isBlocked, nextChangeAt } = selectDeviceAccess(state, mergedDevice);
+  if (isBlocked) return t('deviceDetail.merge.confirmation.ownPhone.blockedNow');
+  if (nextChangeAt === null) return null;
+  const time = formatLabelledHomeTime(nextChangeAt, state.now);
+  return t('deviceDetail.merge.confirmation.ownPhone.blockedLater', { time });
 }
 
 /** Lists only the settings that `previous` has. */
