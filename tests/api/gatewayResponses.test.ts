@@ -80,6 +80,18 @@ it.each([
   expect(await client.getDevices()).toHaveLength(20);
 });
 
+it('reports a list whose 20 items are all invalid as unreachable', async () => {
+  const client = createClientWithBodies({ '/devices': devices.map(({ mac }) => ({ mac })) });
+
+  await expect(client.getDevices()).rejects.toMatchObject({ kind: 'unreachable' });
+});
+
+it('drops an invalid record that is the only item of its list', async () => {
+  const client = createClientWithBodies({ '/profiles': [{ id: 'profile-1' }] });
+
+  expect(await client.getProfiles()).toEqual([]);
+});
+
 it('ignores unknown fields', async () => {
   const client = createClientWithBodies({ '/devices': [{ ...device, channel: 36 }] });
 

@@ -172,11 +172,18 @@ export class HttpGatewayClient implements GatewayClient {
   }
 
   private async getList<Item>(path: string, itemSchema: z.ZodType<Item>, maxItemCount: number) {
-    const items = await this.sendRequest('GET', path, entities.createListSchema(itemSchema));
-    if (items.length <= maxItemCount) return items;
-    throw new ApiError(
-      'limit_exceeded',
-      `List response has ${items.length} items; maxItemCount is ${maxItemCount}`,
-    );
+    const items = await this.sendRequest('GET', path, entities.unvalidatedListSchema);
+    if (items.length > maxItemCount) {
+      throw new ApiError(
+        'limit_exceeded',
+        `List response has ${items.length} items; maxItemCount is ${maxItemCount}`,
+      );
+    }
+    const validItems = entities.parseValidItems(items, itemSchema);
+    // Several invalid items and no valid one indicate another format, not an empty list.
+    if (items.length > 1 && validItems.length === 0) {
+      throw new ApiError('unreachable', `None of ${items.length} list items matches itemSchema`);
+    }
+    return validItems;
   }
 }

@@ -31,12 +31,15 @@ export class VerifiedConnection {
   }
 
   /** Concurrent callers share one challenge. */
-  verifyHost(): Promise<void> {
+  async verifyHost(): Promise<void> {
     this.verification ??= this.runChallenge().catch((error: unknown) => {
       this.resetVerification();
       throw error;
     });
-    return this.verification;
+    const { verification } = this;
+    await verification;
+    // After a reset during the challenge, another host may have the address.
+    if (this.verification !== verification) await this.verifyHost();
   }
 
   async sendRequest<Result>(request: GatewayRequest<Result>): Promise<Result> {

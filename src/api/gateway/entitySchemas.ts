@@ -10,7 +10,9 @@ import {
   getUsageResponse,
 } from './generated/schemas';
 
-// These extend the generated schemas so that every MAC address is normalised on arrival.
+export const unvalidatedListSchema = z.array(z.unknown());
+
+// The schemas below extend the generated ones so that every MAC address is normalised on arrival.
 
 const macSchema = z.string().transform(normalizeMac).pipe(z.string());
 
@@ -47,11 +49,13 @@ export const securityEventSchema = z.compile(
 );
 
 /** Validates the items one by one and drops the invalid ones, so that they hide no others. */
-export function createListSchema<Item>(itemSchema: z.ZodType<Item>) {
-  return z.array(z.unknown()).transform((items) =>
-    items.flatMap((item) => {
-      const result = itemSchema.safeParse(item);
-      return result.success ? [result.data] : [];
-    }),
-  );
+export function parseValidItems<Item>(items: unknown[], itemSchema: z.ZodType<Item>): Item[] {
+  return items.flatMap((item) => {
+    const result = itemSchema.safeParse(item);
+    return result.success ? [result.data] : [];
+  });
+}
+
+function createListSchema<Item>(itemSchema: z.ZodType<Item>) {
+  return unvalidatedListSchema.transform((items) => parseValidItems(items, itemSchema));
 }
