@@ -13,7 +13,9 @@ export function startRuntime(runtime: Runtime): Unsubscribe {
   let wasInForeground = services.lifecycle.isInForeground();
 
   function updatePolling() {
-    poller.setEnabled(wasInForeground && getSessionStage(session.getState()) === 'paired');
+    const isEnabled = wasInForeground && getSessionStage(session.getState()) === 'paired';
+    if (isEnabled) network.expireStaleConnection();
+    poller.setEnabled(isEnabled);
   }
 
   /** The phone may now be on another network, where another host has the gateway's address. */
@@ -30,9 +32,10 @@ export function startRuntime(runtime: Runtime): Unsubscribe {
     wasInForeground = !wasInForeground;
     if (wasInForeground) {
       runtime.localeSettings.setState(services.getLocaleSettings());
-      network.expireStaleConnection();
       handleNetworkChange();
     } else {
+      // On resume, a queued write can start before the lifecycle event arrives.
+      services.gateway.resetVerification();
       void runtime.cache.saveNow();
     }
     updatePolling();

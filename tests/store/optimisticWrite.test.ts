@@ -1,4 +1,4 @@
-import { renameDevice, setDevicePause } from '@/store/actions/deviceActions';
+import { deleteDevice, renameDevice, setDevicePause } from '@/store/actions/deviceActions';
 
 import { FAMILY_MACS } from '../../dev/gateway/scenarios/familyIds';
 import { startTestRuntime } from '../support/testRuntime';
@@ -103,6 +103,19 @@ it('never flips a change back when an older poll returns after it', async () => 
   await jest.advanceTimersByTimeAsync(15_000);
 
   expect([...shownValues]).toEqual([true]);
+});
+
+it('never restores a deleted device when an older poll returns after the deletion', async () => {
+  const { runtime, gateway } = await startTestRuntime();
+  gateway.controls.setReadDelay(3_000);
+  void runtime.poller.refreshNow();
+  const shownRecords = new Set();
+  runtime.network.subscribe((state) => shownRecords.add(state.devicesByMac[FAMILY_MACS.kindle]));
+
+  void deleteDevice(runtime, FAMILY_MACS.kindle);
+  await jest.advanceTimersByTimeAsync(15_000);
+
+  expect([...shownRecords]).toStrictEqual([undefined]);
 });
 
 it('keeps a pending change over a poll that does not include it yet', async () => {

@@ -1,4 +1,6 @@
 import { ApiError } from '@/api/ApiError';
+import { signOut } from '@/store/session/account';
+import { startSignIn } from '@/store/session/signIn';
 
 import { FAMILY_MACS } from '../../dev/gateway/scenarios/familyIds';
 import { startTestRuntime } from '../support/testRuntime';
@@ -72,6 +74,15 @@ describe('schedule', () => {
     expect(gateway.controls.getRequestLog()).toEqual([]);
   });
 
+  it('requires a new identity challenge on leaving the foreground', async () => {
+    const { phone, gateway } = await startTestRuntime();
+    const resetVerification = jest.spyOn(gateway, 'resetVerification');
+
+    phone.setForeground(false);
+
+    expect(resetVerification).toHaveBeenCalled();
+  });
+
   describe.each([
     [
       'a return to the foreground',
@@ -141,6 +152,63 @@ describe('result', () => {
     phone.setForeground(true);
 
     expect(runtime.network.getState().connectionStatus).toBe('connecting');
+  });
+
+  it('stops presenting old values as live after a long time signed out', async () => {
+    const { runtime, gateway } = await startTestRuntime();
+    await signOut(runtime);
+    jest.setSystemTime(Date.now() + 60_000);
+    gateway.controls.setReadDelay(3_000);
+
+    await startSignIn(runtime);
+
+    expect(runtime.network.getState().connectionStatus).toBe('connecting');
+  });
+});
+
+describe('a poll that began before the app was suspended', () => {
+  /** Suspends the app for 1 h during a poll whose `getInfo` settles by `settleRead` on resume. */
+  async function suspendDuringPoll({ runtime, phone, gateway }, settleRead) {
+    let releaseRead;
+    const pendingRead = new Promise((resolve) => (releaseRead = resolve)).then(settleRead);
+    jest.spyOn(gateway, 'getInfo').mockReturnValueOnce(pendingRead);
+    void runtime.poller.refreshNow();
+    await jest.advanceTimersByTimeAsync(0);
+    // The poll that follows the resume stays pending.
+    gateway.controls.setReadDelay(3_000);
+    phone.setForeground(false);
+    jest.setSystemTime(Date.now() + 3_600_000);
+    phone.setForeground(true);
+    releaseRead();
+    await jest.advanceTimersByTimeAsync(0);
+  }
+
+  const rejectWithTimeout = () => Promise.reject(new ApiError('timeout', ''));
+
+  it('does not mark the gateway as unreachable when it fails', async () => {
+    const app = await startTestRuntime();
+
+    await suspendDuringPoll(app, rejectWithTimeout);
+
+    expect(app.runtime.network.getState().connectionStatus).toBe('connecting');
+  });
+
+  it("does not set the gateway's clock back when it succeeds", async () => {
+    const app = await startTestRuntime();
+    const staleInfo = await app.gateway.getInfo();
+
+    await suspendDuringPoll(app, () => staleInfo);
+
+    expect(app.runtime.network.getNow()).toEqual(new Date());
+  });
+
+  it('is followed by a new poll at once', async () => {
+    const app = await startTestRuntime();
+    await suspendDuringPoll(app, rejectWithTimeout);
+
+    await jest.advanceTimersByTimeAsync(3_000);
+
+    expect(app.runtime.network.getState().connectionStatus).toBe('online');
   });
 });
 

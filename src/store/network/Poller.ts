@@ -23,6 +23,7 @@ export const DEVICE_POLLING_PLAN: PollingPlan = { ...DEFAULT_POLLING_PLAN, inter
 export class Poller {
   private plans: PollingPlan[] = [];
   private isEnabled = false;
+  private wasDisabledDuringPoll = false;
   private failureCount = 0;
   private timer: ReturnType<typeof setTimeout> | undefined;
   private runningPoll: Promise<void> | null = null;
@@ -37,8 +38,14 @@ export class Poller {
   setEnabled(isEnabled: boolean): void {
     if (isEnabled === this.isEnabled) return;
     this.isEnabled = isEnabled;
+    if (!isEnabled) this.wasDisabledDuringPoll = true;
     clearTimeout(this.timer);
     void this.refreshNow();
+  }
+
+  /** True when polling has stopped since the running poll began, so its outcome may be hours old. */
+  isPollInterrupted(): boolean {
+    return this.wasDisabledDuringPoll;
   }
 
   /** Polls by `plan` until the returned function is called. The latest active plan applies. */
@@ -66,6 +73,7 @@ export class Poller {
   private startPoll(): Promise<void> {
     if (!this.isEnabled) return Promise.resolve();
     clearTimeout(this.timer);
+    this.wasDisabledDuringPoll = false;
     const startedAtMs = this.clock.getTimeMs();
     this.runningPoll = this.runPoll(this.getPlan().resources).then((hasSucceeded) => {
       this.runningPoll = null;

@@ -13,14 +13,15 @@ type PollResult = Awaited<ReturnType<typeof readResources>>;
 
 /** Runs one poll and stores its result. Resolves with false after an unexpected failure. */
 export async function pollGateway(runtime: Runtime, resources: PolledResource[]): Promise<boolean> {
-  const { network } = runtime;
+  const { network, poller } = runtime;
   const { pairingId, finishedWriteCount, restarts } = network.getState();
   const startedAtMs = runtime.services.clock.getTimeMs();
+  const isObsolete = () => poller.isPollInterrupted() || network.getState().pairingId !== pairingId;
   // Only the node list shows the end of a restart, whichever screen is open.
   const requiredResources: PolledResource[] = restarts.length > 0 ? ['nodes'] : [];
   try {
     const result = await readResources(runtime.services, [...resources, ...requiredResources]);
-    if (network.getState().pairingId !== pairingId) return true;
+    if (isObsolete()) return true;
 
     if (network.getState().finishedWriteCount === finishedWriteCount) {
       const remainingRestarts = resolveRestarts(runtime, { nodes: result.nodes, startedAtMs });
@@ -28,11 +29,12 @@ export async function pollGateway(runtime: Runtime, resources: PolledResource[])
       void runtime.cache.saveIfDue();
     } else {
       // The result may predate a write that finished meanwhile.
-      void runtime.poller.refreshNow();
+      void poller.refreshNow();
     }
     return true;
   } catch (error) {
-    if (network.getState().pairingId === pairingId) handlePollError(runtime, error, startedAtMs);
+    if (isObsolete()) return true;
+    handlePollError(runtime, error, startedAtMs);
     // A backoff would delay noticing that the gateway is back.
     return network.getState().connectionStatus === 'restarting';
   }
