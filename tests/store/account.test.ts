@@ -56,6 +56,16 @@ describe('sign-in', () => {
     expect(createSession).toHaveBeenCalledTimes(1);
   });
 
+  it('completes when secure storage has lost the session token of the stored account', async () => {
+    const phone = await createPairedPhone();
+    phone.secureStorage.items.delete('sessionToken');
+    const { runtime } = await startTestRuntime(phone);
+
+    await startSignIn(runtime);
+
+    expect(getStage(runtime)).toBe('paired');
+  });
+
   it('ignores a redirect with another state', async () => {
     const { runtime, phone, redirectUrl } = await startInterruptedSignIn();
 
@@ -126,6 +136,23 @@ describe('another account', () => {
 
     expect(phone.storage.getText()).not.toContain(gateway.serial);
     expect(phone.secureStorage.getKeys()).toEqual(['sessionToken']);
+  });
+
+  it('erases them at the next start when their deletion has failed', async () => {
+    const { runtime, phone, gateway, stopRuntime } = await startTestRuntime();
+    await signOut(runtime);
+    const removalSpies = [phone.storage, phone.secureStorage].map((storage) =>
+      jest.spyOn(storage, 'removeItem').mockRejectedValue(new Error('Storage is unavailable')),
+    );
+    phone.browserAccount = OTHER_ACCOUNT;
+    await startSignIn(runtime);
+    stopRuntime();
+    removalSpies.forEach((spy) => spy.mockRestore());
+
+    await startTestRuntime(phone);
+
+    expect(phone.storage.getText()).not.toContain(gateway.serial);
+    expect(phone.secureStorage.getKeys()).not.toContain('adminToken');
   });
 });
 

@@ -36,6 +36,17 @@ describe('pairing', () => {
     ]);
   });
 
+  it('stops reporting a revoked token as soon as it is renewed', async () => {
+    const { runtime, gateway } = await startTestRuntime();
+    gateway.controls.clearPairings();
+    await runtime.poller.refreshNow();
+    gateway.controls.setReadDelay(3_000);
+
+    await pairGateway(runtime, runtime.session.getState().pairing, gateway.adminCode);
+
+    expect(runtime.network.getState().connectionStatus).toBe('connecting');
+  });
+
   it('succeeds with the backend unreachable', async () => {
     const { runtime } = await pairWithBackendDown();
 

@@ -24,7 +24,8 @@ export async function pairGateway(runtime: Runtime, gateway: DiscoveredGateway, 
     adminCode: normalizeAdminCode(adminCode),
   });
   if (session.getState().account?.id !== account.id) return;
-  if (!isRenewal) await unpairGateway(runtime);
+  if (isRenewal) runtime.network.updateState({ connectionStatus: 'connecting' });
+  else await unpairGateway(runtime);
 
   const record = {
     id,

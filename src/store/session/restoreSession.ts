@@ -1,7 +1,7 @@
 import { PREFERENCES_DOCUMENT } from '../preferences';
 import type { Runtime } from '../runtime';
 import { refreshAccount } from './account';
-import { activatePairing } from './pairing';
+import { activatePairing, erasePairing } from './pairing';
 import { synchronizePairingRecords } from './pairingRecords';
 import { ACCOUNT_DOCUMENT, PAIRING_DOCUMENT, RECORD_CHANGES_DOCUMENT } from './sessionState';
 import { completeSignIn } from './signIn';
@@ -45,9 +45,11 @@ async function loadStoredState(runtime: Runtime): Promise<void> {
 
   runtime.session.setState({ sessionToken, account, pendingRecordChanges: recordChanges ?? [] });
   if (preferences) runtime.preferences.setState(preferences);
-  // A failed delete can leave the pairing of an earlier account behind.
   if (pairing && (account === null || account.id === pairing.accountId)) {
     activatePairing(runtime, pairing, adminToken);
     await runtime.cache.loadIntoStore();
+  } else if (pairing !== null || adminToken !== null) {
+    // A failed deletion can leave another account's pairing, or a token without its pairing.
+    await erasePairing(runtime);
   }
 }

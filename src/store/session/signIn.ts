@@ -51,8 +51,10 @@ export async function completeSignIn(runtime: Runtime, redirectUrl: string): Pro
   if (!redirectUrl.startsWith(services.signInBrowser.redirectUri)) return false;
 
   const pendingSignIn = await storage.readSecret('pendingSignIn').catch(() => null);
-  const { signInStatus, account } = session.getState();
-  if (signInStatus === 'exchanging_code' || account !== null) return true;
+  const { signInStatus, sessionToken, account } = session.getState();
+  // A phone restored from a backup has the account but not the token.
+  const isSignedIn = sessionToken !== null && account !== null;
+  if (signInStatus === 'exchanging_code' || isSignedIn) return true;
 
   const [state, codeVerifier] = pendingSignIn?.split(FIELD_SEPARATOR) ?? [];
   const parameters = new URL(redirectUrl).searchParams;
