@@ -27,6 +27,14 @@ const MAX_LABEL_SCALE = 1.25;
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const colors = useColors();
+
+  function selectTab(name: string) {
+    const target = state.routes.find((route) => route.name === name)?.key;
+    // `useScrollToTop` listens for this event.
+    const event = navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    if (!event.defaultPrevented) navigation.navigate(name);
+  }
+
   return (
     <View
       // iOS has no trait for `tablist`, and Android throws on `tabbar`.
@@ -48,7 +56,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             key={name}
             accessibilityRole="tab"
             aria-selected={isSelected}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => selectTab(name)}
             style={styles.tab}
           >
             <Icon icon={icon} color={color} size={24} />

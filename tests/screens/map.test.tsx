@@ -1,10 +1,12 @@
 import { screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { FakeGateway } from '../../dev/gateway/FakeGateway';
 import { FAMILY_MACS } from '../../dev/gateway/scenarios/familyIds';
 import {
   advanceTime,
   fillField,
+  openTab,
   pressButton,
   renderApp,
   renderHome,
@@ -70,6 +72,16 @@ describe('live', () => {
 
     expect(screen.getAllByText(/^Lamp/)).toHaveLength(14);
   });
+});
+
+it('scrolls to the top when the selected tab is pressed', async () => {
+  const { user } = await renderHome();
+  const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo').mockClear();
+
+  await openTab(user, 'Map');
+  await advanceTime(100);
+
+  expect(scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 0 }));
 });
 
 describe('first load', () => {

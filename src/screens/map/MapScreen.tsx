@@ -1,5 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { ConnectionFallback } from '@/components/network/ConnectionFallback';
@@ -9,7 +10,7 @@ import { useScrollProps } from '@/components/ui/useScrollProps';
 import { spacing } from '@/design-system/spacing';
 import { LIMITED_FONT_SCALE } from '@/design-system/typography';
 import { listMapBranches } from '@/domain/map/mapBranches';
-import { layOutMap } from '@/domain/map/mapLayout';
+import { layOutMap, type MapRow } from '@/domain/map/mapLayout';
 import { useLoopProgress } from '@/hooks/useLoopProgress';
 import { useNetwork } from '@/hooks/useNetwork';
 import { usePolling } from '@/hooks/usePolling';
@@ -26,6 +27,8 @@ const DOT_TRAVEL_DURATION_MS = 2_800;
 export function MapScreen() {
   const refreshNetwork = usePolling();
   const scrollProps = useScrollProps(refreshNetwork);
+  const listRef = useRef<FlashListRef<MapRow>>(null);
+  useScrollToTop(listRef);
   const dimensions = useWindowDimensions();
   const [expandedNodeIds, setExpandedNodeIds] = useState<string[]>([]);
   const hasContent = useNetwork(selectHasContent);
@@ -58,6 +61,7 @@ export function MapScreen() {
       <MapHeader />
       <FlashList
         {...scrollProps}
+        ref={listRef}
         data={layOutMap(branches, { width, fontScale })}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.kind}
