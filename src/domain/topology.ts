@@ -13,7 +13,7 @@ export interface TreeNode {
 
 /**
  * Arranges the nodes as a tree and lists them depth first, each once. A node whose reported parent
- * is missing or leads back to it hangs from the root.
+ * is missing or leads back to it is attached to the root.
  */
 export function buildNodeTree(nodes: MeshNode[]): TreeNode[] {
   const nodeById = new Map(nodes.map((node) => [node.id, node]));

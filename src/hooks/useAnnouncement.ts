@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Has the screen reader say `message` when it appears or changes. */
+/** Announces `message` to the screen reader when it appears or changes. */
 export function useAnnouncement(message: string): void {
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';
 
-/** Holds back leaving the screen while `isRequired`. Returns null unless an exit is pending. */
+/** Prevents leaving the screen while `isRequired`. Returns null unless an exit is pending. */
 export function useExitConfirmation(isRequired: boolean) {
   const navigation = useNavigation();
   const [exitAction, setExitAction] = useState<NavigationAction | null>(null);

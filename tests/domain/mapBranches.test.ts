@@ -34,7 +34,7 @@ it('lists each extender directly after its parent', () => {
   expect(nodeIds).toEqual(['gateway', 'hall', 'shed', 'loft']);
 });
 
-it('hangs two extenders that name each other from the gateway by unknown links', () => {
+it('attaches two extenders that name each other to the gateway by unknown links', () => {
   const [, ...extenders] = listMapBranches(
     [GATEWAY, createExtender('a', 'b'), createExtender('b', 'a')],
     [],
@@ -47,25 +47,25 @@ it('hangs two extenders that name each other from the gateway by unknown links',
   ]);
 });
 
-it('hangs an extender with a missing parent from the gateway by an unknown link', () => {
+it('attaches an extender with a missing parent to the gateway by an unknown link', () => {
   const [, extender] = listMapBranches([GATEWAY, createExtender('a', 'missing')], [], []);
 
   expect(extender).toMatchObject({ parentId: 'gateway', linkQuality: 'unknown' });
 });
 
-it('hangs a client of a missing node from the gateway by an unknown link', () => {
+it('attaches a client of a missing node to the gateway by an unknown link', () => {
   const [branch] = listMapBranches([GATEWAY], [createClient('a', { nodeId: 'missing' })], []);
 
   expect(branch.visibleClients).toEqual([{ mac: 'a', linkQuality: 'unknown' }]);
 });
 
-it('leaves out offline clients', () => {
+it('omits offline clients', () => {
   const [branch] = listMapBranches([GATEWAY], [createClient('a', { online: false })], []);
 
   expect(branch.clientCount).toBe(0);
 });
 
-it('puts named clients first', () => {
+it('sorts named clients first', () => {
   const clients = [
     createClient('a'),
     createClient('b', { model: 'Envy' }),

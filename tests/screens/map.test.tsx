@@ -45,7 +45,7 @@ describe('live', () => {
     expect(screen.getByLabelText('Download 86.4 Mbps')).toBeOnTheScreen();
   });
 
-  it('tells an internet outage from an unreachable gateway', async () => {
+  it('distinguishes an internet outage from an unreachable gateway', async () => {
     const { gateway } = await renderHome();
 
     gateway.controls.setInternetOnline(false);
@@ -55,7 +55,7 @@ describe('live', () => {
     expect(screen.queryByText(/Last updated/)).not.toBeOnTheScreen();
   });
 
-  it('says what to do in a home without devices', async () => {
+  it('shows the empty state in a home without devices', async () => {
     await renderHome({ gateway: new FakeGateway({ scenario: 'empty' }) });
 
     expect(screen.getByText('Nothing is connected yet')).toBeOnTheScreen();
@@ -119,11 +119,11 @@ describe('unreachable gateway', () => {
   it.each([
     [10 * 60_000, 'Last updated 12:00'],
     [24 * 3_600_000, 'Last updated yesterday 12:00'],
-  ])('after %d ms shows %p', async (awayMs, expectedText) => {
+  ])('after %d ms shows %p', async (suspendedMs, expectedText) => {
     const { phone, gateway } = await renderHome();
 
     gateway.controls.setReachable(false);
-    await suspendApp(phone, awayMs);
+    await suspendApp(phone, suspendedMs);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
@@ -148,7 +148,7 @@ describe('unreachable gateway', () => {
     expect(screen.getByRole('button', { name: 'iPad, Good signal, Blocked' })).toBeOnTheScreen();
   });
 
-  it('leads to Settings when local network access was withdrawn', async () => {
+  it('opens Settings when local network access was withdrawn', async () => {
     const { phone, gateway, user } = await renderHome();
     phone.isLocalNetworkDenied = true;
     gateway.controls.setReachable(false);

@@ -37,7 +37,7 @@ async function scanCode(user, payload) {
 }
 
 describe('search', () => {
-  it('says that it is searching', async () => {
+  it('shows the searching state', async () => {
     await renderDiscovery(({ gateway }) =>
       jest.spyOn(gateway, 'discover').mockReturnValue(new Promise(() => {})),
     );
@@ -65,7 +65,7 @@ describe('search', () => {
   it.each([
     [/TG-700/, 'We found your gateway'],
     [/HG-200/, "This gateway isn't supported"],
-  ])('among several gateways, %s leads to %p', async (model, expectedTitle) => {
+  ])('among several gateways, %s opens %p', async (model, expectedTitle) => {
     const { user } = await renderDiscovery(({ gateway }) =>
       gateway.controls.setOtherGateways([OTHER_GATEWAY]),
     );
@@ -75,7 +75,7 @@ describe('search', () => {
     expect(screen.getByRole('header', { name: expectedTitle })).toBeOnTheScreen();
   });
 
-  it('leads to Settings when local network access is denied', async () => {
+  it('opens Settings when local network access is denied', async () => {
     const { phone, user } = await renderDiscovery(
       (fakePhone) => (fakePhone.isLocalNetworkDenied = true),
     );
@@ -149,7 +149,7 @@ describe('admin code', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
   });
 
-  it('says when the gateway has become unreachable', async () => {
+  it('shows an error when the gateway has become unreachable', async () => {
     const { gateway, user } = await renderDiscovery();
     gateway.controls.setReachable(false);
 
@@ -158,7 +158,7 @@ describe('admin code', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/Can't reach the gateway/);
   });
 
-  it('says how long a lockout lasts', async () => {
+  it('shows the lockout duration', async () => {
     await renderLockout();
 
     expect(screen.getByRole('alert')).toHaveTextContent(

@@ -7,7 +7,7 @@ import { createPairedPhone, startTestRuntime } from '../support/testRuntime';
 
 const ANDROID_VALUE_LIMIT_BYTES = 2_000_000;
 
-/** Ends the process and starts it again away from home, so that only the cache is shown. */
+/** Ends the process and restarts it with the gateway unreachable, so only the cache is shown. */
 async function restartOffline({ phone, gateway, stopRuntime }) {
   await jest.advanceTimersByTimeAsync(0);
   stopRuntime();
@@ -16,14 +16,14 @@ async function restartOffline({ phone, gateway, stopRuntime }) {
   return runtime.network.getState();
 }
 
-it('holds the first load', async () => {
+it('persists the first load', async () => {
   const app = await startTestRuntime();
   const { confirmed, updatedAtMs } = app.runtime.network.getState();
 
   expect(await restartOffline(app)).toMatchObject({ confirmed, updatedAtMs });
 });
 
-it('holds a confirmed write', async () => {
+it('persists a confirmed write', async () => {
   const app = await startTestRuntime();
 
   await renameDevice(app.runtime, FAMILY_MACS.laptop, 'Studio');
@@ -31,7 +31,7 @@ it('holds a confirmed write', async () => {
   expect((await restartOffline(app)).devicesByMac[FAMILY_MACS.laptop].customName).toBe('Studio');
 });
 
-it('does not hold a pending write', async () => {
+it('does not persist a pending write', async () => {
   const { runtime, phone, gateway } = await startTestRuntime();
   gateway.controls.setWriteDelay(5_000);
   void renameDevice(runtime, FAMILY_MACS.laptop, 'Studio');
@@ -63,7 +63,7 @@ it('is written once in 30 s of polling', async () => {
   expect(setItem).toHaveBeenCalledTimes(10);
 });
 
-it("holds the offset of the gateway's clock", async () => {
+it("persists the offset of the gateway's clock", async () => {
   const gateway = new FakeGateway();
   gateway.controls.advanceClock(3_600_000);
   const app = await startTestRuntime(await createPairedPhone({ gateway }));

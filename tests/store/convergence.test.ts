@@ -120,7 +120,7 @@ async function assertForAnySequence(stepArbitraries, runSequence) {
   await fc.assert(property, PARAMETERS);
 }
 
-/** Leaves out the values that change with time alone. */
+/** Omits the values that change with time alone. */
 function getSettings({ nodes, devices, profiles }) {
   const deviceEntries = devices.map(
     ({ lastSeen, rateMbps, downMbps, upMbps, signalDbm, ...device }) => [device.mac, device],

@@ -92,7 +92,7 @@ it('applies overlapping writes in the order in which they were made', async () =
   expect(gateway.controls.getDevice(MAC).customName).toBe('Second');
 });
 
-it('never flips a change back when an older poll returns after it', async () => {
+it('never reverts a change when an older poll returns after it', async () => {
   const { runtime, gateway } = await startTestRuntime();
   gateway.controls.setReadDelay(3_000);
   void runtime.poller.refreshNow();

@@ -7,7 +7,7 @@ import { startTestRuntime } from '../support/testRuntime';
 
 const FAST_PLAN = { intervalMs: 2_000, resources: ['devices'] };
 
-/** Lets time pass and returns the offset, in seconds, of each poll that began. */
+/** Advances the timers and returns the offset, in seconds, of each poll that began. */
 async function recordPollOffsets(gateway, durationMs) {
   const startMs = Date.now();
   const offsets = [];

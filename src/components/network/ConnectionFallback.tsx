@@ -9,7 +9,7 @@ import { Skeleton } from '../ui/Skeleton';
 import { useConnectionProblem } from './useConnectionProblem';
 
 /**
- * Stands in for content that has never loaded: `children` as a skeleton while it can still
+ * Replaces content that has never loaded: `children` as a skeleton while it can still
  * arrive, otherwise the connection problem.
  */
 export function ConnectionFallback({ children }: { children: ReactNode }) {

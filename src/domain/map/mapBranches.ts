@@ -20,7 +20,7 @@ export interface MapBranch {
   visibleClients: MapClient[];
 }
 
-/** Lists the branches depth first. A client of a missing node hangs from the root. */
+/** Lists the branches depth first. A client of a missing node is attached to the root. */
 export function listMapBranches(
   nodes: MeshNode[],
   devices: ClientDevice[],

@@ -14,7 +14,7 @@ export function useDiscovery() {
   const hasFailed = result?.status === 'access_denied' || result?.gateways.length === 0;
 
   useEffect(() => {
-    // The record only adds a hint, so discovery goes on without the backend.
+    // The record only adds a hint, so discovery continues without the backend.
     findKnownGateway(runtime).then(setKnownGateway, () => setKnownGateway(null));
   }, [runtime]);
 

@@ -17,8 +17,9 @@ type NetworkStatus = 'online' | 'internetDown' | 'connecting' | 'restarting' | '
 
 /** The summary that headers and badges show. */
 export function selectNetworkStatus({ connectionStatus, info }: NetworkState): NetworkStatus {
-  if (connectionStatus === 'connecting' || connectionStatus === 'restarting')
+  if (connectionStatus === 'connecting' || connectionStatus === 'restarting') {
     return connectionStatus;
+  }
   if (connectionStatus !== 'online') return 'notConnected';
   return info?.isInternetOnline ? 'online' : 'internetDown';
 }
