@@ -16,7 +16,7 @@ describe('countDependentDevices', () => {
     { nodeId: 'loft', online: false },
   ];
 
-  it('leaves out offline devices', () => {
+  it('excludes offline devices', () => {
     expect(countDependentDevices(createChain(), devices, 'loft')).toBe(1);
   });
 

@@ -33,6 +33,17 @@ describe('restartNode', () => {
     expect(statuses).toEqual(['restarting', 'online']);
   });
 
+  it('ignores a second request while the node is restarting', async () => {
+    const { runtime } = await startTestRuntime();
+    await requestRestart(runtime);
+
+    await requestRestart(runtime);
+    await jest.advanceTimersByTimeAsync(POLL_INTERVAL_MS);
+
+    expect(getStatus(runtime)).toBe('restarting');
+    expect(getToast(runtime)).toBeNull();
+  });
+
   it('treats a lost response as a started restart', async () => {
     const { runtime, gateway } = await startTestRuntime();
     gateway.controls.failNextWrite({ kind: 'timeout', isApplied: true });

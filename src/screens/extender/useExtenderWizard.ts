@@ -27,9 +27,9 @@ export function useExtenderWizard() {
   );
   const isUnsupported = joinedNode && !isSupportedModel('extender', joinedNode.model);
   const extender = isUnsupported ? undefined : joinedNode;
-  // A setup that the end of the process interrupted continues with the extender that has joined.
+  // If the process was killed during a setup, the wizard resumes with the extender that joined.
   const [step, setStep] = useState<WizardStep>(extender ? 'search' : 'model');
-  const [hasRequestedSetup, setHasRequestedSetup] = useState(joinedNode !== undefined);
+  const [hasRequestedSetup, setHasRequestedSetup] = useState(false);
   const [model, setModel] = useState(extender?.model ?? null);
   const [searchDeadlineMs, setSearchDeadlineMs] = useState(0);
   const [roomName, setRoomName] = useState<string | null>(null);
@@ -37,7 +37,8 @@ export function useExtenderWizard() {
   const isFinished = extender !== undefined && extender.state !== 'installing';
 
   const cancelOpenSetup = useEffectEvent(() => {
-    if (hasRequestedSetup && !isFinished) void cancelExtenderSetup(runtime);
+    const hasSetup = hasRequestedSetup || joinedNode !== undefined;
+    if (hasSetup && !isFinished) void cancelExtenderSetup(runtime);
   });
   useEffect(() => () => cancelOpenSetup(), []);
 

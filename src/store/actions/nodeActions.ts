@@ -2,6 +2,7 @@ import { isTransportError } from '@/api/ApiError';
 import type { MeshNode } from '@/api/gateway/generated/types';
 import { isGatewayRestarting, type NodeRestart } from '@/domain/nodeRestart';
 
+import { selectIsRestarting } from '../network/nodeRestarts';
 import { runOptimisticWrite } from '../network/optimisticWrite';
 import { selectDevices, selectNode } from '../network/selectors';
 import { indexDevices, upsertRecords, type NetworkSnapshot } from '../network/snapshot';
@@ -27,6 +28,9 @@ export function removeExtender(runtime: Runtime, nodeId: string) {
 
 /** A lost response counts as a started restart. Later polls decide the outcome. */
 export async function restartNode(runtime: Runtime, node: MeshNode): Promise<void> {
+  // A duplicate request would fail, and its rollback would delete the running restart.
+  if (selectIsRestarting(runtime.network.getState(), node.id)) return;
+
   const result = await runOptimisticWrite(runtime, {
     sendRequest: (gateway) => {
       // A poll can fail while the request is still running, so the restart is stored first.

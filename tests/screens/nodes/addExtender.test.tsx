@@ -216,6 +216,17 @@ describe('leaving', () => {
     expect(listNodeNames(gateway)).toEqual(FAMILY_NODE_NAMES);
   });
 
+  it('removes an extender of an interrupted setup that joins at step 1', async () => {
+    const { gateway, user } = await renderWizardStep(1);
+    await gateway.startExtenderSetup({ id: 'interrupted-setup', model: 'TX-700' });
+    await waitForExtender(gateway);
+
+    await pressButton(user, 'Cancel setup');
+    await pressButton(user, 'Stop setup');
+
+    expect(listNodeNames(gateway)).toEqual(FAMILY_NODE_NAMES);
+  });
+
   it('resumes a setup that could not be cancelled before the process ended', async () => {
     const { gateway, phone } = await renderWizardStep(5);
     gateway.controls.failNextWrite({ kind: 'unreachable' });

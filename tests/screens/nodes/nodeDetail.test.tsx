@@ -70,7 +70,7 @@ describe('details', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
-  it('disables writes and labels nothing live while the gateway is unreachable', async () => {
+  it('disables writes while the gateway is unreachable', async () => {
     const { gateway } = await renderExtender();
 
     gateway.controls.setReachable(false);
@@ -79,6 +79,14 @@ describe('details', () => {
     for (const name of ['Rename', 'Restart', 'Remove extender']) {
       expect(screen.getByRole('button', { name })).toBeDisabled();
     }
+  });
+
+  it('labels nothing live while the gateway is unreachable', async () => {
+    const { gateway } = await renderExtender();
+
+    gateway.controls.setReachable(false);
+    await advanceTime(POLL_INTERVAL_MS);
+
     expect(screen.queryByText(/^(Live|Online)$/)).not.toBeOnTheScreen();
   });
 
@@ -156,7 +164,18 @@ describe('restart', () => {
     expect(screen.queryByText(/Not connected|Join your home Wi-Fi/)).not.toBeOnTheScreen();
   });
 
-  it('shows a gateway restart in place of content that has never loaded', async () => {
+  it.each(['Devices', 'More'])('shows a gateway restart on %s as a restart', async (tabName) => {
+    const { user } = await renderRestart('Living room', 'gateway');
+    await pressButton(user, 'Back');
+
+    await openTab(user, new RegExp(`^${tabName}`));
+    await advanceTime(POLL_INTERVAL_MS);
+
+    expect(screen.getByText('Restarting')).toBeOnTheScreen();
+    expect(screen.queryByText(/Not connected|Join your home Wi-Fi/)).not.toBeOnTheScreen();
+  });
+
+  it('shows a gateway restart instead of content that has never loaded', async () => {
     const { user } = await renderRestart('Living room', 'gateway');
     await pressButton(user, 'Back');
 
