@@ -1,5 +1,8 @@
-import type { DeviceUsageSample, UsageSample } from '@/api/gateway/generated/types';
+import { formatISO } from 'date-fns/formatISO';
 
+import type { DeviceUsageSample, HomeTimeZone, UsageSample } from '@/api/gateway/generated/types';
+
+import { convertToWallClock } from './homeTime';
 import { formatDecimal } from './numberFormat';
 
 export const BYTES_PER_MB = 1_000_000;
@@ -32,6 +35,17 @@ export function sumUsage(samples: ByteCounts[]): ByteCounts & { totalBytes: numb
   const bytesDown = samples.reduce((sum, sample) => sum + sample.bytesDown, 0);
   const bytesUp = samples.reduce((sum, sample) => sum + sample.bytesUp, 0);
   return { bytesDown, bytesUp, totalBytes: bytesDown + bytesUp };
+}
+
+/** The `localDate` of the last sample if it is before today in home time, otherwise null. */
+export function getPastEndDate(
+  samples: Pick<UsageSample, 'localDate'>[],
+  now: Date,
+  timeZone: HomeTimeZone,
+): string | null {
+  const homeDate = formatISO(convertToWallClock(now, timeZone), { representation: 'date' });
+  const endDate = samples.at(-1)?.localDate ?? homeDate;
+  return endDate < homeDate ? endDate : null;
 }
 
 /** The hour of each sample, then the rest of the day. Daylight saving makes it 23 or 25 hours. */

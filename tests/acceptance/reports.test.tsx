@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { listHistoryLabels, openSpeedTest } from '../support/reports';
 import { advanceTime, openTab, pressButton, renderHome } from '../support/renderApp';
+import { renderMore } from '../support/renderMore';
 import { createSecurityEvent } from '../support/securityEvents';
+import { listHistoryLabels } from '../support/speedTestHistory';
 
 it('check 8: a speed test updates the gauges and adds a done result to the top of the history', async () => {
-  const { gateway, user } = await renderHome();
+  const { gateway, user } = await renderMore(/^Speed test/);
   gateway.controls.setLineSpeed({ downMbps: 812, upMbps: 104, latencyMs: 7 });
-  await openSpeedTest(user);
 
   await pressButton(user, 'Test again');
   await advanceTime(3_000);

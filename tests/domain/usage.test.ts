@@ -1,6 +1,8 @@
+import { UTC_TIME_ZONE } from '@/domain/homeTime';
 import {
   formatBytes,
   formatByteTick,
+  getPastEndDate,
   listChartHours,
   rankDevicesByUsage,
   sumUsage,
@@ -41,6 +43,15 @@ it.each([
   { day: 'the end of daylight saving', sampledHours: [0, 1, 2, 2], hourCount: 25 },
 ])('listChartHours gives $hourCount hours for $day', ({ sampledHours, hourCount }) => {
   expect(listChartHours(sampledHours.map((localHour) => ({ localHour })))).toHaveLength(hourCount);
+});
+
+it.each([
+  ['2027-01-12T23:59:59Z', null],
+  ['2027-01-13T00:00:00Z', '2027-01-12'],
+])('getPastEndDate at %s in home time is %p', (now, expected) => {
+  const samples = [{ localDate: '2027-01-11' }, { localDate: '2027-01-12' }];
+
+  expect(getPastEndDate(samples, new Date(now), UTC_TIME_ZONE)).toBe(expected);
 });
 
 it('rankDevicesByUsage ranks by both directions and sums the remainder', () => {

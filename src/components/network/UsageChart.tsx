@@ -1,5 +1,3 @@
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -9,6 +7,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useRuntime } from '@/hooks/useRuntime';
 
 import { SelectableBarChart } from '../ui/SelectableBarChart';
+import { formatReportDay } from './reportFormatters';
 
 const CHART_HEIGHT = 124;
 const HOURS_PER_LABEL = 6;
@@ -23,14 +22,14 @@ export function UsageChart({ report: { period, samples } }: { report: UsageRepor
 
   function formatSampleTitle({ localDate, localHour }: UsageSample): string {
     return localHour === null
-      ? format(parseISO(localDate), 'EEE d MMM')
+      ? formatReportDay(localDate, 'weekdayAndDate')
       : formatTimeOfDay(`${String(localHour).padStart(2, '0')}:00`);
   }
 
   function formatDayLabel({ localDate }: UsageSample, index: number): string | null {
-    if (period === 'week') return format(parseISO(localDate), 'EEE');
+    if (period === 'week') return formatReportDay(localDate, 'weekday');
     const hasLabel = index % DAYS_PER_LABEL === FIRST_LABELLED_DAY_INDEX;
-    return hasLabel ? format(parseISO(localDate), 'd MMM') : null;
+    return hasLabel ? formatReportDay(localDate, 'date') : null;
   }
 
   const bars = samples.map((sample) => {

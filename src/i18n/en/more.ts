@@ -29,6 +29,7 @@ export const more = {
     speedTestRunning: 'Testing now',
     usage: 'Usage',
     weekUsage: '{{amount}} in the last 7 days',
+    pastWeekUsage: '{{amount}} in the 7 days to {{date}}',
     priority: 'Priority devices',
     priorityCount_zero: 'None chosen',
     priorityCount_one: '{{count}} of {{maxCount}}',

@@ -21,6 +21,8 @@ export const usage = {
   errorTitle: "Couldn't load your usage",
   /** Shared with Security. */
   report: {
+    /** date-fns patterns. */
+    dayPattern: { weekday: 'EEE', date: 'd MMM', weekdayAndDate: 'EEE d MMM' },
     removedDevice: 'Removed device ({{macSuffix}})',
     staleTitle: 'This may be out of date',
     readFailed: "Your gateway didn't send the latest report. Try again in a moment.",

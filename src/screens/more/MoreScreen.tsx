@@ -32,7 +32,8 @@ export function MoreScreen() {
       header={<LargeHeader title={t('common.tabs.More')} subtitle={ssid} />}
       onRefresh={() => Promise.all([refreshNetwork(), reloadUsage()])}
     >
-      <ConnectionNotice />
+      {/* The cached guest state can be older than the device list, and its row shows no date. */}
+      <ConnectionNotice resource="guest" />
       <GatewayCard />
       <NetworkSection />
       <SupportSection />

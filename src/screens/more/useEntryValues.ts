@@ -1,13 +1,19 @@
 import { t } from 'i18next';
 
+import { formatReportDay } from '@/components/network/reportFormatters';
 import { getGuestRemainingMs, isGuestNetworkOn } from '@/domain/guest';
 import { LIST_LIMITS } from '@/domain/limits';
-import { sumUsage } from '@/domain/usage';
+import { getPastEndDate, sumUsage } from '@/domain/usage';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNetwork } from '@/hooks/useNetwork';
 import { formatDuration, joinDetails, type Formatters } from '@/i18n/formatters';
 import type { NetworkState } from '@/store/network/NetworkStore';
-import { selectDevices, selectHasContent, selectIsLive } from '@/store/network/selectors';
+import {
+  selectDevices,
+  selectHasContent,
+  selectIsLive,
+  selectTimeZone,
+} from '@/store/network/selectors';
 
 /** The current value of each entry in the Network section. Undefined until it has loaded. */
 export function useEntryValues() {
@@ -42,10 +48,14 @@ function describeLatestSpeedTest(state: NetworkState, { formatRate, formatDay }:
   return joinDetails(rate, formatDay(latestResult.startedAt));
 }
 
-function describeWeekUsage({ usageByPeriod }: NetworkState, { formatBytes }: Formatters) {
-  if (!usageByPeriod.week) return undefined;
-  const { totalBytes } = sumUsage(usageByPeriod.week.samples);
-  return t('more.network.weekUsage', { amount: formatBytes(totalBytes) });
+function describeWeekUsage(state: NetworkState, { formatBytes }: Formatters) {
+  const samples = state.usageByPeriod.week?.samples;
+  if (!samples) return undefined;
+  const amount = formatBytes(sumUsage(samples).totalBytes);
+  const pastEndDate = getPastEndDate(samples, state.now, selectTimeZone(state));
+  return pastEndDate === null
+    ? t('more.network.weekUsage', { amount })
+    : t('more.network.pastWeekUsage', { amount, date: formatReportDay(pastEndDate, 'date') });
 }
 
 function describePriorityDevices(state: NetworkState) {

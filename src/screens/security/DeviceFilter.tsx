@@ -31,7 +31,8 @@ export function DeviceFilter({ events, selectedMac, onChange }: DeviceFilterProp
     countEventsBy(events, 'mac').map(({ value, count }) => [value, count]),
   );
   const topMacs = [...countByMac.keys()].slice(0, MAX_CHIP_COUNT);
-  const chipMacs = pickedMac === null ? topMacs : [...new Set([pickedMac, ...topMacs])];
+  // A reload can remove `selectedMac` from `topMacs`, but the active filter must stay visible.
+  const chipMacs = [...new Set([pickedMac, ...topMacs, selectedMac])].filter((mac) => mac !== null);
 
   function selectFromPicker(mac: string) {
     setIsPickerOpen(false);

@@ -1,8 +1,8 @@
-import { format } from 'date-fns/format';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { SecurityEvent } from '@/api/gateway/generated/types';
+import { formatReportDay } from '@/components/network/reportFormatters';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { layoutStyles } from '@/components/ui/layoutStyles';
@@ -36,7 +36,7 @@ export function WeeklySummary({ events, todayStartMs, canBeTruncated }: WeeklySu
   const peakCount = Math.max(...summary.days.map((day) => day.count));
   const bars = summary.days.map(({ dayStartMs, count }) => ({
     value: count,
-    title: format(dayStartMs, 'EEE d MMM'),
+    title: formatReportDay(dayStartMs, 'weekdayAndDate'),
     valueText: t('security.summary.barValue', { value: formatEventCount(count) }),
   }));
 
@@ -77,7 +77,7 @@ export function WeeklySummary({ events, todayStartMs, canBeTruncated }: WeeklySu
           <SelectableBarChart
             summary={t('security.summary.chart', { peak: formatEventCount(peakCount) })}
             bars={bars}
-            columnLabels={summary.days.map((day) => format(day.dayStartMs, 'EEE'))}
+            columnLabels={summary.days.map((day) => formatReportDay(day.dayStartMs, 'weekday'))}
             color="info"
             height={CHART_HEIGHT}
             formatTick={formatCount}

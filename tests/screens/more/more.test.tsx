@@ -104,7 +104,7 @@ describe('diagnostics', () => {
     expect(backend.reports).toHaveLength(1);
   });
 
-  it('leave their reference in the row', async () => {
+  it('show their reference in the row after the sheet has closed', async () => {
     const { user } = await renderMore(/^Send diagnostics/);
 
     await pressButton(user, 'Send report');

@@ -22,6 +22,10 @@ const INTRUSION_EVENT = createSecurityEvent({
   kind: 'intrusion_blocked',
   target: '203.0.113.24',
 });
+/** One event for each of 8 devices, which is the maximum number of filter chips. */
+const OTHER_DEVICE_EVENTS = Object.values(FAMILY_MACS)
+  .slice(-8)
+  .map((mac) => createSecurityEvent({ mac }));
 
 async function renderSecurity(arrangeGateway: (gateway: FakeGateway) => void = () => {}) {
   const app = await renderHome();
@@ -107,15 +111,24 @@ describe('events', () => {
   });
 
   it('filters by a device that has no chip', async () => {
-    const otherMacs = Object.values(FAMILY_MACS).slice(-8);
-    const otherEvents = otherMacs.map((mac) => createSecurityEvent({ mac }));
-    const { user } = await renderEvents([...otherEvents, INTRUSION_EVENT]);
+    const { user } = await renderEvents([...OTHER_DEVICE_EVENTS, INTRUSION_EVENT]);
 
     await pressButton(user, 'Find a device');
     await pressButton(user, /^Doorbell/);
 
     expect(screen.getByRole('radio', { name: 'Doorbell' })).toBeChecked();
     expect(listEventLabels()).toHaveLength(1);
+  });
+
+  it('keeps the chip of the selected device when others outrank it', async () => {
+    const { gateway, user } = await renderEvents([INTRUSION_EVENT]);
+    await user.press(screen.getByRole('radio', { name: 'Doorbell' }));
+    gateway.controls.setSecurityEvents([...OTHER_DEVICE_EVENTS, INTRUSION_EVENT]);
+
+    await openTab(user, 'Map');
+    await openTab(user, 'Security');
+
+    expect(screen.getByRole('radio', { name: 'Doorbell' })).toBeChecked();
   });
 
   it('offers to clear a filter whose events have expired', async () => {

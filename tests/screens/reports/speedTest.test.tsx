@@ -1,23 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { FakeGateway } from '../../../dev/gateway/FakeGateway';
-import {
-  advanceTime,
-  pressButton,
-  renderHome,
-  restartApp,
-  suspendApp,
-} from '../../support/renderApp';
-import { listHistoryLabels, openSpeedTest } from '../../support/reports';
+import { advanceTime, pressButton, renderHome, suspendApp } from '../../support/renderApp';
+import { openMore, renderCachedMore, renderMore } from '../../support/renderMore';
+import { listHistoryLabels } from '../../support/speedTestHistory';
 
-async function renderSpeedTest(gateway = new FakeGateway()) {
-  const app = await renderHome({ gateway });
-  await openSpeedTest(app.user);
-  return app;
-}
+const ENTRY_NAME = /^Speed test/;
 
 async function renderRunningTest({ isStalled = false } = {}) {
-  const app = await renderSpeedTest();
+  const app = await renderMore(ENTRY_NAME);
   app.gateway.controls.setSpeedTestStalled(isStalled);
   await pressButton(app.user, 'Test again');
   return app;
@@ -33,7 +24,7 @@ describe('running a test', () => {
   it('prompts for the first test and starts it', async () => {
     const gateway = new FakeGateway();
     gateway.controls.setSpeedTests([]);
-    const { user } = await renderSpeedTest(gateway);
+    const { user } = await renderMore(ENTRY_NAME, { gateway });
 
     await pressButton(user, 'Start test');
 
@@ -51,7 +42,7 @@ describe('running a test', () => {
   });
 
   it('ignores a second press while the gateway has not answered the first', async () => {
-    const { gateway, user } = await renderSpeedTest();
+    const { gateway, user } = await renderMore(ENTRY_NAME);
     const startSpy = jest.spyOn(gateway, 'startSpeedTest');
     gateway.controls.setWriteDelay(1_000);
 
@@ -63,7 +54,7 @@ describe('running a test', () => {
   });
 
   it('shows a test that another phone started', async () => {
-    const { gateway } = await renderSpeedTest();
+    const { gateway } = await renderMore(ENTRY_NAME);
 
     await gateway.startSpeedTest('other-phone-test');
     await advanceTime(5_000);
@@ -76,7 +67,7 @@ describe('running a test', () => {
 
     await pressButton(user, 'Back');
     await advanceTime(8_000);
-    await openSpeedTest(user);
+    await openMore(user, ENTRY_NAME);
 
     expect(screen.getByText('Measuring upload…')).toBeOnTheScreen();
   });
@@ -92,7 +83,7 @@ describe('running a test', () => {
   });
 
   it('restores the last result when the gateway refuses to start', async () => {
-    const { gateway, user } = await renderSpeedTest();
+    const { gateway, user } = await renderMore(ENTRY_NAME);
     gateway.controls.rejectNextWrite({ status: 409, message: 'The gateway is updating.' });
 
     await pressButton(user, 'Test again');
@@ -104,7 +95,7 @@ describe('running a test', () => {
 
 describe('failures', () => {
   it('names a missing internet connection and offers a retry', async () => {
-    const { gateway, user } = await renderSpeedTest();
+    const { gateway, user } = await renderMore(ENTRY_NAME);
     gateway.controls.setInternetOnline(false);
 
     await pressButton(user, 'Test again');
@@ -150,7 +141,7 @@ describe('failures', () => {
 
 describe('history', () => {
   it('lists a failed test without plotting it', async () => {
-    await renderSpeedTest();
+    await renderMore(ENTRY_NAME);
 
     expect(listHistoryLabels().filter((label) => label.endsWith('Failed'))).toHaveLength(1);
     expect(
@@ -159,7 +150,7 @@ describe('history', () => {
   });
 
   it('scales the chart to the fastest result', async () => {
-    await renderSpeedTest();
+    await renderMore(ENTRY_NAME);
 
     fireEvent(screen.getByTestId('history-plot'), 'layout', {
       nativeEvent: { layout: { width: 324 } },
@@ -172,7 +163,7 @@ describe('history', () => {
     const { gateway, user } = await renderHome();
     gateway.controls.setReadDelay(3_000);
 
-    await openSpeedTest(user);
+    await openMore(user, ENTRY_NAME);
 
     expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
   });
@@ -180,7 +171,7 @@ describe('history', () => {
   it('offers a retry when nothing is cached and the gateway is unreachable', async () => {
     const { gateway, user } = await renderHome();
     gateway.controls.setReachable(false);
-    await openSpeedTest(user);
+    await openMore(user, ENTRY_NAME);
 
     gateway.controls.setReachable(true);
     await pressButton(user, 'Try again');
@@ -189,11 +180,7 @@ describe('history', () => {
   });
 
   it('shows cached results offline and disables the start button', async () => {
-    const { gateway, phone } = await renderSpeedTest();
-    await suspendApp(phone, 0);
-    gateway.controls.setReachable(false);
-
-    await openSpeedTest((await restartApp(phone)).user);
+    await renderCachedMore(ENTRY_NAME);
 
     expect(screen.getByText('Last updated 12:00')).toBeOnTheScreen();
     expect(listHistoryLabels()).toHaveLength(9);

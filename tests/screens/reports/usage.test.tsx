@@ -8,7 +8,8 @@ import type { UsageReport } from '@/api/gateway/generated/types';
 
 import type { FakeGateway } from '../../../dev/gateway/FakeGateway';
 import { FAMILY_MACS } from '../../../dev/gateway/scenarios/familyIds';
-import { advanceTime, openTab, pressButton, renderHome, suspendApp } from '../../support/renderApp';
+import { advanceTime, pressButton, renderHome, suspendApp } from '../../support/renderApp';
+import { openMore } from '../../support/renderMore';
 
 const GB = 1e9;
 const SERVER_ERROR = { status: 500, message: 'Internal error' };
@@ -29,13 +30,12 @@ const REPORT: UsageReport = {
 async function renderUsage(arrangeGateway: (gateway: FakeGateway) => void = () => {}) {
   const app = await renderHome();
   arrangeGateway(app.gateway);
-  await openTab(app.user, 'More');
-  await pressButton(app.user, /^Usage/);
+  await openMore(app.user, /^Usage/);
   return app;
 }
 
-function renderFixedReport() {
-  return renderUsage((gateway) => jest.spyOn(gateway, 'getUsage').mockResolvedValue(REPORT));
+function renderFixedReport(report = REPORT) {
+  return renderUsage((gateway) => jest.spyOn(gateway, 'getUsage').mockResolvedValue(report));
 }
 
 it('totals the samples without adding the devices to them', async () => {
@@ -43,6 +43,13 @@ it('totals the samples without adding the devices to them', async () => {
 
   expect(screen.getByText('30.5 GB')).toBeOnTheScreen();
   expect(screen.getByText('27.5 GB down · 3.0 GB up')).toBeOnTheScreen();
+});
+
+it('shows the total of a report that has no valid device sample', async () => {
+  await renderFixedReport({ ...REPORT, deviceSamples: [] });
+
+  expect(screen.getByText('30.5 GB')).toBeOnTheScreen();
+  expect(screen.queryByText('Top devices')).not.toBeOnTheScreen();
 });
 
 it('shows the value of a tapped bar', async () => {

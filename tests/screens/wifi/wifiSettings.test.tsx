@@ -6,6 +6,8 @@ import { renderCachedMore, renderMore } from '../../support/renderMore';
 const ENTRY_NAME = /^Wi-Fi settings/;
 const NEW_SSID = 'Oak Cottage';
 const NEW_PASSWORD = 'copper-teapot-7';
+/** The time of the first read-back after the fake gateway's 15 s radio restart. */
+const REJOIN_DELAY_MS = 16_000;
 
 async function saveCredentials(user, { ssid = NEW_SSID, password = NEW_PASSWORD } = {}) {
   await fillField(user, 'Network name', ssid);
@@ -15,7 +17,7 @@ async function saveCredentials(user, { ssid = NEW_SSID, password = NEW_PASSWORD 
 }
 
 /** Saves new credentials and returns from a suspension that outlasts the 90 s deadline. */
-async function renderTimeout() {
+async function renderRejoinTimeout() {
   const app = await renderMore(ENTRY_NAME);
   await saveCredentials(app.user);
   app.gateway.controls.setReachable(false);
@@ -109,10 +111,18 @@ describe('after saving', () => {
     const { user } = await renderMore(ENTRY_NAME);
     await saveCredentials(user);
 
-    await advanceTime(16_000);
+    await advanceTime(REJOIN_DELAY_MS);
+
     expect(getHeader('Your Wi-Fi is updated')).toBeOnTheScreen();
+  });
+
+  it('shows the new name on More', async () => {
+    const { user } = await renderMore(ENTRY_NAME);
+    await saveCredentials(user);
+    await advanceTime(REJOIN_DELAY_MS);
 
     await pressButton(user, 'Done');
+
     expect(screen.getByRole('button', { name: ENTRY_NAME })).toHaveTextContent(/Oak Cottage/);
   });
 
@@ -163,7 +173,7 @@ describe('after saving', () => {
   });
 
   it('offers help beside the credentials after 90 s', async () => {
-    await renderTimeout();
+    await renderRejoinTimeout();
 
     expect(getHeader('Not reconnected yet')).toBeOnTheScreen();
     expect(screen.getByText(/Forget “Oak Cottage”/)).toBeOnTheScreen();
@@ -171,7 +181,7 @@ describe('after saving', () => {
   });
 
   it('waits another 90 s on request', async () => {
-    const { phone, user } = await renderTimeout();
+    const { phone, user } = await renderRejoinTimeout();
 
     await pressButton(user, 'Keep waiting');
     await suspendApp(phone, 89_000);
@@ -180,7 +190,7 @@ describe('after saving', () => {
   });
 
   it('still confirms a rejoin after the timeout', async () => {
-    const { gateway } = await renderTimeout();
+    const { gateway } = await renderRejoinTimeout();
 
     gateway.controls.setReachable(true);
     await advanceTime(2_000);
