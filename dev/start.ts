@@ -10,6 +10,7 @@ import { advertiseGateway } from './gateway/advertiseGateway';
 import { FakeGateway } from './gateway/FakeGateway';
 import { startGatewayServer } from './gateway/startGatewayServer';
 import { EXPO_PORT, GATEWAY_PORT, LOOPBACK_ADDRESS, SERVER_PORT } from './ports';
+import { requireFreePorts } from './requireFreePorts';
 import { seedTestLogin, TEST_LOGIN } from './testLogin';
 
 const PREVIEW_ORIGINS = [
@@ -56,6 +57,7 @@ function createPhoneCommand(backendUrl: string) {
 async function startDevelopment(isLan: boolean): Promise<void> {
   const host = isLan ? findLanAddress() : LOOPBACK_ADDRESS;
   const backendUrl = `http://${host}:${SERVER_PORT}`;
+  await requireFreePorts(host, [SERVER_PORT, GATEWAY_PORT, EXPO_PORT]);
   migrateDatabase(process.env);
 
   const gateway = new FakeGateway();
@@ -65,7 +67,8 @@ async function startDevelopment(isLan: boolean): Promise<void> {
     : null;
 
   const expoCommand = isLan ? createPhoneCommand(backendUrl) : PREVIEW_COMMAND;
-  const { result } = concurrently([createServerCommand(host), { ...expoCommand, raw: true }], {
+  const commands = [createServerCommand(host), { ...expoCommand, name: 'app', raw: true }];
+  const { result } = concurrently(commands, {
     killOthersOn: ['success', 'failure'],
     prefix: 'name',
   });
@@ -84,6 +87,7 @@ async function startDevelopment(isLan: boolean): Promise<void> {
   Fake gateway  http://${gateway.lanHost} (switches and label)
   Server        ${backendUrl}
 
+  The app is blank until its first bundle is built, which can take a few minutes.
   Ctrl-C stops everything.
 `);
     }, console.error);
