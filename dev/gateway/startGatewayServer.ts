@@ -4,20 +4,16 @@ import { createServer, type Server } from 'node:http';
 import cors from 'cors';
 import express from 'express';
 
+import { LOOPBACK_ADDRESS } from '../ports';
 import { createControlRouter } from './controlPage/createControlRouter';
 import type { FakeGateway } from './FakeGateway';
 import { createApiRouter } from './http/createApiRouter';
 import { sendError } from './http/sendError';
 
-const LOOPBACK_ADDRESS = '127.0.0.1';
-const WILDCARD_ADDRESS = '0.0.0.0';
-
 export interface GatewayServerOptions {
   /** 0 selects an ephemeral port. */
   port: number;
   host?: string;
-  /** The address in `lanHost` and on the label. Defaults to `host`, or loopback for 0.0.0.0. */
-  advertisedAddress?: string;
   allowedOrigins?: string[];
 }
 
@@ -29,16 +25,11 @@ export interface GatewayServer {
 /** Serves `gateway` and its control page, and sets the gateway's `lanHost`. */
 export async function startGatewayServer(
   gateway: FakeGateway,
-  {
-    port,
-    host = LOOPBACK_ADDRESS,
-    advertisedAddress = host === WILDCARD_ADDRESS ? LOOPBACK_ADDRESS : host,
-    allowedOrigins = [],
-  }: GatewayServerOptions,
+  { port, host = LOOPBACK_ADDRESS, allowedOrigins = [] }: GatewayServerOptions,
 ): Promise<GatewayServer> {
   const server = createServer(createApp(gateway, allowedOrigins)).listen(port, host);
   await once(server, 'listening');
-  const lanHost = `${advertisedAddress}:${getPort(server)}`;
+  const lanHost = `${host}:${getPort(server)}`;
   gateway.controls.setLanHost(lanHost);
   return { lanHost, close: () => closeServer(server) };
 }

@@ -29,9 +29,6 @@ export function createDeviceControls(state: GatewayState) {
     removeDevice: bindControl(state, (_, mac: string) => {
       changeRecords(state, {}, () => removeDevice(state, requireDevice(state, mac).mac));
     }),
-    setRequesterMac(mac: string | null) {
-      state.requesterMac = mac === null ? null : parseMac(mac);
-    },
   };
 }
 

@@ -3,10 +3,12 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { finishExtenderSetupBody, startExtenderSetupBody } from '@/api/gateway/generated/schemas';
 import type { MeshNode } from '@/api/gateway/generated/types';
 import { LIST_LIMITS } from '@/domain/limits';
+import { getSignalQuality } from '@/domain/signal';
 import { isSupportedModel } from '@/domain/supportedModels';
 
 import { DEFAULT_EXTENDER_SIGNAL_DBM } from '../defaults';
 import { createConflictError } from '../errors';
+import { roamDevice } from '../simulation/connections';
 import { createNode, estimateUplinkMbps } from '../simulation/entities';
 import { generateId, type GatewayState } from '../state';
 import { parseInput, parseName } from '../validation';
@@ -15,6 +17,7 @@ import { deleteNode } from './nodes';
 
 export const EXTENDER_JOIN_DELAY_MS = 6_000;
 const SETUP_TIMEOUT_MS = 30 * millisecondsInMinute;
+const ROAMED_DEVICE_SIGNAL_DBM = -58;
 
 export function startExtenderSetup(state: GatewayState, body: unknown): void {
   const request = parseInput(startExtenderSetupBody, body);
@@ -44,6 +47,7 @@ export function finishExtenderSetup(state: GatewayState, body: unknown): MeshNod
   }
   node.name = name;
   node.state = 'online';
+  roamPoorSignalDevices(state, node.id);
   closeSetup(state);
   return node;
 }
@@ -80,6 +84,14 @@ export function advanceExtenderSetup(state: GatewayState): void {
   });
   state.nodes.set(node.id, node);
   setup.nodeId = node.id;
+}
+
+function roamPoorSignalDevices(state: GatewayState, nodeId: string): void {
+  for (const device of state.devices.values()) {
+    if (!device.online || getSignalQuality(device.signalDbm) !== 'poor') continue;
+    roamDevice(state, device, nodeId);
+    device.signalDbm = ROAMED_DEVICE_SIGNAL_DBM;
+  }
 }
 
 function closeSetup(state: GatewayState): void {

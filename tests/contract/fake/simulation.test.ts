@@ -1,9 +1,10 @@
 import { FakeGateway } from '../../../dev/gateway/FakeGateway';
+import { EXTENDER_JOIN_DELAY_MS } from '../../../dev/gateway/resources/extenderSetup';
 import { FAMILY_MACS, FAMILY_NODE_IDS } from '../../../dev/gateway/scenarios/familyIds';
 import { fetchProfile, getInstantAfter, UNREACHABLE_ERROR } from '../support/fixtures';
 import { createPairedClient } from '../support/transports';
 
-const { laptop, printer, kindle } = FAMILY_MACS;
+const { laptop, printer, kindle, doorbell } = FAMILY_MACS;
 
 it.each([
   [{ scenario: 'empty' }, 1, 0],
@@ -92,6 +93,18 @@ it('reconnects a known device with its settings', async () => {
     nodeId: FAMILY_NODE_IDS.gateway,
     firstSeen,
   });
+});
+
+it('roams only the devices with a poor signal to a new extender', async () => {
+  const { client, controls } = await createPairedClient('direct');
+  await client.startExtenderSetup({ id: 'setup-1', model: 'TX-700' });
+  controls.advanceClock(EXTENDER_JOIN_DELAY_MS);
+  const nodeId = (await client.getNodes()).at(-1).id;
+
+  await client.finishExtenderSetup({ nodeId, name: 'Porch' });
+
+  const roamedDevices = (await client.getDevices()).filter((device) => device.nodeId === nodeId);
+  expect(roamedDevices).toMatchObject([{ mac: doorbell, signalDbm: -58 }]);
 });
 
 it('is found at its new address after an address change', async () => {
