@@ -41,7 +41,9 @@ export function Button({
   ...touchableProps
 }: ButtonProps) {
   const colors = useColors();
-  const { labelColor, fillColor, fillOpacity } = VARIANTS[variant];
+  // A dimmed accent fill would still draw the eye to a button that does nothing.
+  const shownVariant = variant === 'primary' && touchableProps.isDisabled ? 'secondary' : variant;
+  const { labelColor, fillColor, fillOpacity } = VARIANTS[shownVariant];
   return (
     <Touchable
       aria-busy={isBusy}
@@ -50,7 +52,7 @@ export function Button({
         styles.button,
         isCompact && styles.compact,
         { backgroundColor: createTint(colors[fillColor], fillOpacity) },
-        variant === 'primary' && !touchableProps.isDisabled && createGlow(colors.accent),
+        shownVariant === 'primary' && createGlow(colors.accent),
         style,
       ]}
       {...touchableProps}

@@ -12,7 +12,12 @@ import { SheetHeader } from './SheetHeader';
 
 type ListProps<Item> = Pick<
   FlashListProps<Item>,
-  'data' | 'renderItem' | 'keyExtractor' | 'getItemType' | 'ListEmptyComponent'
+  | 'data'
+  | 'renderItem'
+  | 'keyExtractor'
+  | 'getItemType'
+  | 'ListEmptyComponent'
+  | 'contentContainerStyle'
 > & {
   /** The list scrolls to the top when this changes. */
   scrollResetKey?: string;
@@ -37,20 +42,20 @@ export function ListSheet<Item>({
   footer,
   ...listProps
 }: ListSheetProps<Item>) {
-  const insets = useSafeAreaInsets();
+  const bottomPadding = { paddingBottom: useSafeAreaInsets().bottom + spacing.sm };
   return (
     <SheetFrame isTall onClose={onClose}>
       <View
         role="dialog"
         aria-label={title}
         onAccessibilityEscape={onClose}
-        style={[layoutStyles.fill, { paddingBottom: insets.bottom + spacing.sm }]}
+        style={[layoutStyles.fill, Boolean(footer) && bottomPadding]}
       >
         <View style={styles.fixedArea}>
           <SheetHeader title={title} subtitle={subtitle} />
           {header}
         </View>
-        <SheetList {...listProps} />
+        <SheetList contentContainerStyle={footer ? undefined : bottomPadding} {...listProps} />
         {footer && <View style={styles.fixedArea}>{footer}</View>}
       </View>
     </SheetFrame>

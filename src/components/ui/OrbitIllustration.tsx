@@ -10,6 +10,8 @@ import { layoutStyles } from './layoutStyles';
 import { RadarRings } from './RadarRings';
 
 const FIRST_SATELLITE_ANGLE = -0.55;
+const MIN_CENTER_SIZE = 58;
+const MIN_SATELLITE_SIZE = 30;
 
 export interface OrbitIllustrationProps {
   icon: LucideIcon;
@@ -29,7 +31,7 @@ export function OrbitIllustration({
 }: OrbitIllustrationProps) {
   const colors = useColors();
   const center = size / 2;
-  const satelliteSize = size * 0.155;
+  const satelliteSize = Math.max(MIN_SATELLITE_SIZE, size * 0.155);
   const positionedSatellites = satellites.map((satellite, index) => {
     const angle = FIRST_SATELLITE_ANGLE + (index / satellites.length) * 2 * Math.PI;
     const distance = size * (index % 2 === 0 ? 0.405 : 0.37);
@@ -55,7 +57,12 @@ export function OrbitIllustration({
           ))}
         </Svg>
       )}
-      <IconRing icon={icon} size={Math.max(60, size * 0.26)} ringColor={color} hasHalo />
+      <IconRing
+        icon={icon}
+        size={Math.max(MIN_CENTER_SIZE, size * 0.26)}
+        ringColor={color}
+        hasHalo
+      />
       {positionedSatellites.map(({ x, y, ...satellite }, index) => (
         <View
           key={index}

@@ -7,11 +7,13 @@ import { useColors } from '@/design-system/useColors';
 
 import { layoutStyles } from './layoutStyles';
 import { Screen } from './Screen';
+import { IsScrolledContext } from './scrollContext';
 import { useBottomInset } from './useBottomInset';
 import { useScrollProps } from './useScrollProps';
 
 /** Keeps the error line below a focused field visible. */
 const FIELD_CLEARANCE = 64;
+const SCROLLED_MIN_OFFSET = 48;
 
 interface ScrollScreenProps {
   header?: ReactNode;
@@ -26,12 +28,16 @@ export function ScrollScreen({ header, footer, onRefresh, children }: ScrollScre
   const bottomInset = useBottomInset();
   const { contentContainerStyle, ...scrollProps } = useScrollProps(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
   const coveredHeight = footer ? Math.max(0, footerHeight - bottomInset) : 0;
   return (
     <Screen>
-      {header}
+      <IsScrolledContext value={isScrolled}>{header}</IsScrolledContext>
       <KeyboardAwareScrollView
         bottomOffset={coveredHeight + FIELD_CLEARANCE}
+        onScroll={({ nativeEvent }) =>
+          setIsScrolled(nativeEvent.contentOffset.y > SCROLLED_MIN_OFFSET)
+        }
         style={layoutStyles.fill}
         contentContainerStyle={[
           contentContainerStyle,

@@ -68,6 +68,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: spacing.lg,
     right: spacing.lg,
+    minHeight: 60,
     padding: spacing.lg,
     borderRadius: radius.button,
     borderWidth: 1,

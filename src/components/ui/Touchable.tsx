@@ -19,5 +19,5 @@ export function Touchable({ style, isDisabled, ...pressableProps }: TouchablePro
 
 const styles = StyleSheet.create({
   pressed: { opacity: 0.65 },
-  disabled: { opacity: 0.4 },
+  disabled: { opacity: 0.5 },
 });
