@@ -24,7 +24,7 @@ test('an owner adds an extender and finds it on the map', async ({ app, page, ga
   await test.step('the named extender is on the map', async () => {
     await page.getByRole('textbox', { name: 'Room name' }).fill('Studio');
     await app.pressButton('Finish');
-    await expect(page.getByRole('button', { name: /^Studio, Good/ })).toBeVisible();
+    await expect(page.getByRole('button', { name: /^Studio, Good/ })).toBeInViewport();
     expect(gateway.controls.getState().nodes.at(-1)).toMatchObject({
       name: 'Studio',
       model: 'TX-700',

@@ -53,11 +53,15 @@ export function createFormatters({ locale, uses24HourClock, timeZone, today }: F
     return t('format.dayAndTime', { day: formatDay(instant), time: formatTime(instant) });
   }
 
-  /** A deadline on the home's clock: "07:00", or "Mon 07:00" when it is a day or more away. */
+  /** A deadline on the home's clock: "07:00", "Mon 07:00" or "19 Jan 07:00". */
   function formatHomeTime(instant: Date, now: Date): string {
-    const isWithinDay = instant.getTime() - now.getTime() < millisecondsInDay;
-    const pattern = isWithinDay ? timePattern : `EEE ${timePattern}`;
-    return format(convertToWallClock(instant, timeZone), pattern);
+    const wallClock = convertToWallClock(instant, timeZone);
+    const daysAhead = (instant.getTime() - now.getTime()) / millisecondsInDay;
+    if (daysAhead < 1) return formatTime(wallClock);
+    return format(
+      wallClock,
+      `${daysAhead < DAYS_NAMED_BY_WEEKDAY ? 'EEE' : 'd MMM'} ${timePattern}`,
+    );
   }
 
   /** As `formatHomeTime`, followed by "home time" when the phone's offset differs. */

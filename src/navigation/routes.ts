@@ -1,3 +1,4 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -5,7 +6,7 @@ import type { DiscoveredGateway } from '@/api/gateway/GatewayClient';
 import type { MeshNodeRole } from '@/api/gateway/generated/types';
 
 export type TabParamList = {
-  Map: undefined;
+  Map: { revealedNodeId?: string } | undefined;
   Devices: undefined;
   Profiles: undefined;
   Security: undefined;
@@ -34,6 +35,11 @@ export type RootStackParamList = {
   SpeedTest: undefined;
   Usage: undefined;
 };
+
+export type TabScreenProps<Name extends keyof TabParamList> = BottomTabScreenProps<
+  TabParamList,
+  Name
+>;
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
   RootStackParamList,

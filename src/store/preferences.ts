@@ -8,7 +8,7 @@ const preferencesSchema = z.object({
   deviceSort: z.enum(['name', 'traffic', 'signal', 'newest']).catch('name'),
   deviceGrouping: z.enum(['status', 'node', 'profile']).catch('status'),
   /** Devices that the Profiles tab no longer prompts to assign. Erased with the pairing. */
-  dismissedDeviceMacs: z.array(z.string()).catch([]),
+  reviewedDeviceMacs: z.array(z.string()).catch([]),
 });
 
 export type Preferences = z.infer<typeof preferencesSchema>;

@@ -40,6 +40,12 @@ it('names the weekday of a deadline that is a day or more away', () => {
   );
 });
 
+it('dates a deadline that is a week away', () => {
+  const deadline = new Date('2027-01-19T16:00:00+01:00');
+
+  expect(createTestFormatters().formatHomeTime(deadline, NOW)).toBe('19 Jan 16:00');
+});
+
 it("labels a deadline when the home's offset differs from the phone's", () => {
   expect(createTestFormatters({ timeZone: NEW_YORK }).formatLabelledHomeTime(NOW, NOW)).toBe(
     '14:12 home time',

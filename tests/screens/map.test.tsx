@@ -36,6 +36,14 @@ describe('live', () => {
     expect(screen.queryByText('Doorbell')).not.toBeOnTheScreen();
   });
 
+  it('opens the busiest devices from the traffic card', async () => {
+    const { user } = await renderHome();
+
+    await user.press(screen.getByHintText('Shows the busiest devices'));
+
+    expect(screen.getByText('Busiest first · 16 devices')).toBeOnTheScreen();
+  });
+
   it('shows the total traffic', async () => {
     const gateway = new FakeGateway({ scenario: 'empty' });
     gateway.controls.joinDevice({ mac: FAMILY_MACS.laptop, downMbps: 86.4, upMbps: 12.1 });

@@ -126,7 +126,7 @@ describe('unpairing with a poll, a report and a write in flight', () => {
     const { runtime, gateway } = app;
     await loadUsage(runtime, 'week');
     await runtime.cache.saveNow();
-    await updatePreferences(runtime, { dismissedDeviceMacs: [FAMILY_MACS.printer] });
+    await updatePreferences(runtime, { reviewedDeviceMacs: [FAMILY_MACS.printer] });
     gateway.controls.setReadDelay(3_000);
     gateway.controls.setWriteDelay(3_000);
     void runtime.poller.refreshNow();

@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
   retry: {
     alignSelf: 'center',
     width: MIN_TOUCH_SIZE,
-    marginLeft: -spacing.lg,
+    marginLeft: -spacing.xl,
     marginRight: -spacing.md,
     marginVertical: -spacing.xs,
   },

@@ -26,12 +26,16 @@ export function TrafficChart({ points, height }: TrafficChartProps) {
   const { formatRate } = useFormatters();
   const chartId = useId();
   const [width, setWidth] = useState(0);
+  const peak = getPeakRates(points);
 
   return (
     <View
       accessible
       accessibilityRole="image"
-      aria-label={t('network.trafficSummary', { peak: formatRate(getPeakRates(points).downMbps) })}
+      aria-label={t('network.trafficSummary', {
+        down: formatRate(peak.downMbps),
+        up: formatRate(peak.upMbps),
+      })}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       style={{ height }}
     >

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import { Component, type ReactNode } from 'react';
 
 import { ErrorState } from './ErrorState';
-import { ScrollScreen } from './ScrollScreen';
+import { Screen } from './Screen';
 
 export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError: boolean }> {
   override state = { hasError: false };
@@ -14,13 +14,13 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError
   override render() {
     if (!this.state.hasError) return this.props.children;
     return (
-      <ScrollScreen>
+      <Screen>
         <ErrorState
           title={t('errors.crash.title')}
           message={t('errors.crash.message')}
           onRetry={() => this.setState({ hasError: false })}
         />
-      </ScrollScreen>
+      </Screen>
     );
   }
 }

@@ -7,8 +7,9 @@ import { spacing } from '@/design-system/spacing';
 import { MAX_FONT_SCALE, typography } from '@/design-system/typography';
 import { useColors } from '@/design-system/useColors';
 
-import { IsInsideSheetContext } from './sheetContext';
+import { SheetContext } from './sheetContext';
 import { useSurfaceStyle } from './useSurfaceStyle';
+import { useTypedText } from './useTypedText';
 
 export interface InputBoxProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   hasError?: boolean;
@@ -21,8 +22,9 @@ export function InputBox({ hasError, leading, trailing, style, ...inputProps }: 
   const colors = useColors();
   const surfaceStyle = useSurfaceStyle();
   const [isFocused, setIsFocused] = useState(false);
+  const textProps = useTypedText(inputProps);
   // A sheet moves above the keyboard only for its own input component.
-  const Input = use(IsInsideSheetContext) ? BottomSheetTextInput : TextInput;
+  const Input = use(SheetContext) ? BottomSheetTextInput : TextInput;
   return (
     <View
       style={[
@@ -46,6 +48,7 @@ export function InputBox({ hasError, leading, trailing, style, ...inputProps }: 
           style,
         ]}
         {...inputProps}
+        {...textProps}
       />
       {trailing}
     </View>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '@/design-system/spacing';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
@@ -7,6 +7,9 @@ import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { AppText } from './AppText';
 import { layoutStyles } from './layoutStyles';
 import { StatusDot } from './StatusDot';
+
+/** With less room than this at 100 % text, `trailing` moves below the titles. */
+const MIN_TITLES_WIDTH = 110;
 
 interface LargeHeaderProps {
   title: string;
@@ -18,10 +21,11 @@ interface LargeHeaderProps {
 
 /** The title of a tab. */
 export function LargeHeader({ title, subtitle, hasLiveDot, trailing }: LargeHeaderProps) {
+  const { fontScale } = useWindowDimensions();
   const titleVariant = useIsCompactLayout() ? 'heading' : 'title';
   return (
     <View style={[layoutStyles.wrappingRow, styles.header]}>
-      <View style={styles.titles}>
+      <View style={[styles.titles, { flexBasis: MIN_TITLES_WIDTH * fontScale }]}>
         <AppText accessibilityRole="header" variant={titleVariant} numberOfLines={2}>
           {title}
         </AppText>
@@ -41,6 +45,6 @@ export function LargeHeader({ title, subtitle, hasLiveDot, trailing }: LargeHead
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 136, paddingLeft: spacing.xs },
+  titles: { flexGrow: 1, flexShrink: 1, paddingLeft: spacing.xs },
   trailing: { flexDirection: 'row', gap: spacing.sm },
 });

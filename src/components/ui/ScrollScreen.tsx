@@ -1,6 +1,11 @@
-import { useState, type ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 
 import { spacing } from '@/design-system/spacing';
 import { useColors } from '@/design-system/useColors';
@@ -29,11 +34,14 @@ export function ScrollScreen({ header, footer, onRefresh, children }: ScrollScre
   const { contentContainerStyle, ...scrollProps } = useScrollProps(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
   const [isScrolled, setIsScrolled] = useState(false);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  useScrollToTop(scrollRef);
   const coveredHeight = footer ? Math.max(0, footerHeight - bottomInset) : 0;
   return (
     <Screen>
       <IsScrolledContext value={isScrolled}>{header}</IsScrolledContext>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={coveredHeight + FIELD_CLEARANCE}
         onScroll={({ nativeEvent }) =>
           setIsScrolled(nativeEvent.contentOffset.y > SCROLLED_MIN_OFFSET)

@@ -16,7 +16,7 @@ import { useColors } from '@/design-system/useColors';
 import { useIsMounted } from '@/hooks/useIsMounted';
 import { useRuntime } from '@/hooks/useRuntime';
 
-import { IsInsideSheetContext } from './sheetContext';
+import { SheetContext } from './sheetContext';
 
 const TALL_SNAP_POINTS = ['90%'];
 const ANIMATION_CONFIG = { duration: durationMs.standard };
@@ -71,7 +71,7 @@ export function SheetFrame({ onClose, isTall = false, children }: SheetFrameProp
       // The callback also fires after an unmount, when another sheet may be open already.
       onDismiss={() => isMounted() && onClose()}
     >
-      <IsInsideSheetContext value>{children}</IsInsideSheetContext>
+      <SheetContext value={{ isOpen: isMounted }}>{children}</SheetContext>
     </BottomSheetModal>
   );
 }

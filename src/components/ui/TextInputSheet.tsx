@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsMounted } from '@/hooks/useIsMounted';
 
 import { Button } from './Button';
+import { DiscardChangesSheet } from './DiscardChangesSheet';
 import { Sheet } from './Sheet';
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -33,6 +34,7 @@ export function TextInputSheet({
   const isMounted = useIsMounted();
   const [editedText, setEditedText] = useState<string | null>(null);
   const [isSaving, setIsSaving] = useState(false);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const text = editedText ?? initialValue;
   const error = getError(text);
 
@@ -46,8 +48,18 @@ export function TextInputSheet({
     if (isSuccess && isMounted()) onClose();
   }
 
+  function requestClose() {
+    if (text === initialValue || isSaving) onClose();
+    else setIsConfirmingDiscard(true);
+  }
+
+  if (isConfirmingDiscard) {
+    return (
+      <DiscardChangesSheet onDiscard={onClose} onClose={() => setIsConfirmingDiscard(false)} />
+    );
+  }
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} onClose={requestClose}>
       <TextField
         autoFocus
         enterKeyHint="done"

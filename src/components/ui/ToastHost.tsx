@@ -18,6 +18,8 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { layoutStyles } from './layoutStyles';
 
+/** Leaves the back button and the header's actions visible. */
+const HEADER_CLEARANCE = 70;
 const VARIANTS = {
   success: { icon: CircleCheck, color: 'accent', visibleMs: 2_500 },
   error: { icon: CircleAlert, color: 'danger', visibleMs: 5_000 },
@@ -49,7 +51,7 @@ export function ToastHost() {
         styles.toast,
         createGlow(colors.black),
         {
-          top: insets.top + spacing.sm,
+          top: insets.top + HEADER_CLEARANCE,
           backgroundColor: colors.surfaceRaised,
           borderColor: colors[color],
         },

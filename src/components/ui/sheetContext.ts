@@ -1,3 +1,4 @@
 import { createContext } from 'react';
 
-export const IsInsideSheetContext = createContext(false);
+/** Null outside a sheet. `isOpen` returns false while the sheet slides away. */
+export const SheetContext = createContext<{ isOpen: () => boolean } | null>(null);

@@ -18,7 +18,7 @@ export const errors = {
     message: 'Trellis ran into a problem. Your Wi-Fi and family rules are not affected.',
   },
   restore: {
-    title: "Couldn't open your saved sign-in",
+    title: "Couldn't open Trellis",
     message: "This phone's storage didn't respond. Your Wi-Fi is not affected.",
     signInAgain: 'Sign in again',
   },

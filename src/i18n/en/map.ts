@@ -13,6 +13,7 @@ export const map = {
   showMore_one: 'Show {{count}} more device',
   showMore_other: 'Show {{count}} more devices',
   legend: 'Link colours: green is good, amber is fair, red is poor, blue is wired.',
+  trafficHint: 'Shows the busiest devices',
   addExtender: 'Add extender',
   empty: {
     title: 'Nothing is connected yet',

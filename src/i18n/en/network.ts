@@ -2,7 +2,8 @@ export const network = {
   download: 'Download',
   upload: 'Upload',
   rates: 'Download {{down}} Mbps, upload {{up}} Mbps',
-  trafficSummary: 'Traffic over the last 2 minutes. Highest download {{peak}} Mbps.',
+  trafficSummary:
+    'Traffic over the last 2 minutes. Highest download {{down}} Mbps, highest upload {{up}} Mbps.',
   thisPhone: 'This phone',
   online: 'Online',
   offline: 'Offline',

@@ -29,6 +29,7 @@ export const profileEdit = {
     nextDay: 'next day',
     days: 'Starts on',
     duration: 'Internet is off for {{duration}}.',
+    nightlyDuration: 'Internet is off for {{duration}}, until {{time}} the next day.',
     overnightDuration:
       "Internet is off for {{duration}}. {{startDay}}'s ends on {{endDay}} at {{time}}.",
     delete: 'Delete schedule',

@@ -2,6 +2,7 @@ import { ConnectionNotice } from '@/components/network/ConnectionNotice';
 import { DeviceAccessNotice } from '@/components/network/DeviceAccessNotice';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { StackHeader } from '@/components/ui/StackHeader';
+import { getDisplayName } from '@/domain/device';
 
 import { ActionBar } from './actions/ActionBar';
 import { RemoveDeviceButton } from './actions/RemoveDeviceButton';
@@ -15,6 +16,7 @@ import { LastSeenNotice } from './LastSeenNotice';
 import { LiveTrafficCard } from './LiveTrafficCard';
 import { MergeOffer } from './merge/MergeOffer';
 import { MergeRow } from './merge/MergeRow';
+import { useDevice } from './useDevice';
 
 interface DeviceOverviewProps {
   mac: string;
@@ -23,10 +25,11 @@ interface DeviceOverviewProps {
 
 /** Each part selects its own data, and renders nothing when it does not apply to the device. */
 export function DeviceOverview({ mac, onRefresh }: DeviceOverviewProps) {
+  const name = useDevice(mac, getDisplayName);
   const { usageRead, eventsRead, reloadHistory } = useDeviceHistory(mac);
   return (
     <ScrollScreen
-      header={<StackHeader />}
+      header={<StackHeader scrolledTitle={name} />}
       onRefresh={() => Promise.all([onRefresh(), reloadHistory()])}
     >
       <DeviceIdentity mac={mac} />

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { AppText } from '@/components/ui/AppText';
 import { layoutStyles } from '@/components/ui/layoutStyles';
@@ -7,10 +8,13 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { spacing } from '@/design-system/spacing';
 import { INACTIVE_AFTER_DAYS, type DeviceGroup } from '@/domain/deviceList';
 import { useNetwork } from '@/hooks/useNetwork';
+import { useRuntime } from '@/hooks/useRuntime';
+import { joinDetails } from '@/i18n/formatters';
 import { selectIsLive } from '@/store/network/selectors';
 
 export function GroupHeader({ group, deviceCount }: { group: DeviceGroup; deviceCount: number }) {
   const { t } = useTranslation();
+  const sort = useStore(useRuntime().preferences, (preferences) => preferences.deviceSort);
   const isLive = useNetwork(selectIsLive);
 
   function getTitle(): string {
@@ -20,12 +24,15 @@ export function GroupHeader({ group, deviceCount }: { group: DeviceGroup; device
   }
 
   return (
-    <View style={[layoutStyles.row, styles.header]}>
-      <View style={layoutStyles.fill}>
+    <View style={[layoutStyles.wrappingRow, styles.header]}>
+      <View style={layoutStyles.shrink}>
         <SectionHeader title={getTitle()} />
       </View>
       <AppText variant="secondary" color="textSecondary">
-        {t('format.deviceCount', { count: deviceCount })}
+        {joinDetails(
+          sort !== 'name' && t(`devices.sort.${sort}.detail`),
+          t('format.deviceCount', { count: deviceCount }),
+        )}
       </AppText>
     </View>
   );

@@ -33,7 +33,7 @@ export function useWizardNavigation(wizard: ExtenderWizard) {
     if (extender && isFinished) {
       runtime.services.haptics.playSuccess();
       showSuccessToast(runtime, t('extender.room.finished', { name: extender.name }));
-      navigation.popTo('Tabs', { screen: 'Map' });
+      navigation.popTo('Tabs', { screen: 'Map', params: { revealedNodeId: extender.id } });
     } else if (unsupportedModel !== null) {
       navigation.replace('UnsupportedModel', { role: 'extender', model: unsupportedModel });
     } else {

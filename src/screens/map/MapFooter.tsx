@@ -7,8 +7,8 @@ import { StyleSheet, View } from 'react-native';
 import { LINK_GRAPHIC_COLORS } from '@/components/network/linkColors';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { layoutStyles } from '@/components/ui/layoutStyles';
-import { Notice } from '@/components/ui/Notice';
 import { StatusDot } from '@/components/ui/StatusDot';
 import { spacing } from '@/design-system/spacing';
 import { useNetwork } from '@/hooks/useNetwork';
@@ -25,7 +25,7 @@ export function MapFooter() {
   return (
     <View style={styles.footer}>
       {!hasClients && (
-        <Notice
+        <EmptyState
           icon={MonitorSmartphone}
           title={t('map.empty.title')}
           message={t('map.empty.message', { ssid })}

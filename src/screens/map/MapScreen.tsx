@@ -21,6 +21,7 @@ import { MapFooter } from './MapFooter';
 import { MapHeader } from './MapHeader';
 import { MapRowView } from './MapRowView';
 import { MapSkeleton } from './MapSkeleton';
+import { useNodeReveal } from './useNodeReveal';
 
 const DOT_TRAVEL_DURATION_MS = 2_800;
 
@@ -40,6 +41,8 @@ export function MapScreen() {
 
   const width = dimensions.width - 2 * spacing.lg;
   const fontScale = Math.min(Math.max(dimensions.fontScale, 1), LIMITED_FONT_SCALE);
+  const rows = layOutMap(branches, { width, fontScale });
+  useNodeReveal(listRef, rows);
 
   function toggleExpansion(nodeId: string) {
     setExpandedNodeIds((nodeIds) =>
@@ -62,7 +65,7 @@ export function MapScreen() {
       <FlashList
         {...scrollProps}
         ref={listRef}
-        data={layOutMap(branches, { width, fontScale })}
+        data={rows}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.kind}
         maintainVisibleContentPosition={{ disabled: true }}

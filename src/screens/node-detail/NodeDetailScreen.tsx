@@ -56,7 +56,7 @@ export function NodeDetailScreen({ navigation, route }: RootScreenProps<'NodeDet
   const { node, restartDeadlineMs } = detail;
   const isGateway = node.role === 'gateway';
   return (
-    <ScrollScreen header={<StackHeader />} onRefresh={refreshNetwork}>
+    <ScrollScreen header={<StackHeader scrolledTitle={node.name} />} onRefresh={refreshNetwork}>
       <NodeSummary {...detail} />
       <NodeActions {...detail} />
       {restartDeadlineMs === null ? (

@@ -1,4 +1,4 @@
-import { millisecondsInMinute } from 'date-fns/constants';
+import { daysInWeek, millisecondsInMinute } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 
 import type { Schedule } from '@/api/gateway/generated/types';
@@ -20,7 +20,8 @@ export function ScheduleDuration({ schedule }: { schedule: Schedule }) {
     return <FieldMessage message={t('profileEdit.schedule.duration', { duration })} />;
   }
 
-  const message = t('profileEdit.schedule.overnightDuration', {
+  const messageKey = schedule.days.length === daysInWeek ? 'nightlyDuration' : 'overnightDuration';
+  const message = t(`profileEdit.schedule.${messageKey}`, {
     duration,
     startDay: formatWeekday(lastDay, 'long'),
     endDay: formatWeekday(getNextWeekday(lastDay), 'long'),

@@ -1,8 +1,10 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Profile } from '@/api/gateway/generated/types';
+import { ProfileAvatar } from '@/components/network/ProfileAvatar';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
@@ -50,6 +52,8 @@ export function DefaultProfileRow({ profiles }: { profiles: Profile[] }) {
         >
           <ListCard>
             <ChoiceRow
+              icon={UserRoundX}
+              iconColor="textSecondary"
               title={t('profiles.defaultProfile.none')}
               subtitle={t('profiles.defaultProfile.noneDetail')}
               isSelected={!defaultProfile}
@@ -59,6 +63,7 @@ export function DefaultProfileRow({ profiles }: { profiles: Profile[] }) {
             {profiles.map((profile) => (
               <ChoiceRow
                 key={profile.id}
+                leading={<ProfileAvatar profile={profile} />}
                 title={profile.name}
                 subtitle={t(`profiles.card.filter.${profile.filterLevel}`)}
                 isSelected={profile === defaultProfile}

@@ -18,7 +18,7 @@ export interface NewDevice {
 /** The unreviewed devices without a profile, newest first. Marks the known ones as reviewed. */
 export function useNewDevices(): NewDevice[] {
   const runtime = useRuntime();
-  const reviewedMacs = useStore(runtime.preferences, (state) => state.dismissedDeviceMacs);
+  const reviewedMacs = useStore(runtime.preferences, (state) => state.reviewedDeviceMacs);
   const pairedAt = useSession((state) => state.pairing?.pairedAt);
   const { newDevices, knownMacs } = useNetwork((state) => {
     const review = reviewDevices({

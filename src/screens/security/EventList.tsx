@@ -1,6 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,7 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { useScrollProps } from '@/components/ui/useScrollProps';
-import { listEventRows } from '@/domain/securityEvents';
+import { listEventRows, type EventListRow } from '@/domain/securityEvents';
 
 import { DayHeader } from './DayHeader';
 import { DeviceFilter } from './DeviceFilter';
@@ -26,6 +27,8 @@ interface EventListProps {
 export function EventList({ events, onRefresh, children }: EventListProps) {
   const { t } = useTranslation();
   const scrollProps = useScrollProps(onRefresh);
+  const listRef = useRef<FlashListRef<EventListRow>>(null);
+  useScrollToTop(listRef);
   const [filterMac, setFilterMac] = useState<string | null>(null);
   const [openEvent, setOpenEvent] = useState<SecurityEvent | null>(null);
 
@@ -33,6 +36,7 @@ export function EventList({ events, onRefresh, children }: EventListProps) {
     <>
       <FlashList
         {...scrollProps}
+        ref={listRef}
         data={listEventRows(events, filterMac)}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.kind}

@@ -39,7 +39,7 @@ export function SignInScreen() {
         <AppText variant="heading" color="accent">
           {t('common.appName')}
         </AppText>
-        <AppText accessibilityRole="header" variant="display">
+        <AppText accessibilityRole="header" variant="display" maxFontSizeMultiplier={1.2}>
           {t('signIn.headline')}
         </AppText>
         <AppText color="textSecondary">{t('signIn.description')}</AppText>

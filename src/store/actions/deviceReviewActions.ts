@@ -18,9 +18,9 @@ export function clearDeviceReview(runtime: Runtime, mac: string) {
 }
 
 function getReviewedMacs(runtime: Runtime): string[] {
-  return runtime.preferences.getState().dismissedDeviceMacs;
+  return runtime.preferences.getState().reviewedDeviceMacs;
 }
 
 function saveReviewedMacs(runtime: Runtime, macs: string[]) {
-  return updatePreferences(runtime, { dismissedDeviceMacs: macs });
+  return updatePreferences(runtime, { reviewedDeviceMacs: macs });
 }

@@ -60,7 +60,7 @@ export async function erasePairing(runtime: Runtime): Promise<void> {
     storage.writeSecret('adminToken', null),
     storage.writeDocument(PAIRING_DOCUMENT, null),
     runtime.cache.eraseDocuments(),
-    updatePreferences(runtime, { dismissedDeviceMacs: [] }),
+    updatePreferences(runtime, { reviewedDeviceMacs: [] }),
   ]);
 }
 

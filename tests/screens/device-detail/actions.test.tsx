@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { FAMILY_MACS, FAMILY_PROFILE_IDS } from '../../../dev/gateway/scenarios/familyIds';
 import {
@@ -40,6 +40,17 @@ describe('rename', () => {
 
     expect(screen.getByRole('alert', { name: expectedMessage })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  });
+
+  it('keeps the typed text when the owner declines to discard it', async () => {
+    const { phone, user } = await renderDeviceDetail('Laptop');
+    await pressButton(user, 'Rename');
+    await fillField(user, 'Device name', 'Studio Mac');
+
+    act(() => phone.pressBackButton());
+    await pressButton(user, 'Keep editing');
+
+    expect(screen.getByLabelText('Device name')).toHaveDisplayValue('Studio Mac');
   });
 
   it('keeps the typed text when the gateway refuses the name', async () => {

@@ -9,7 +9,6 @@ import { ProfileAvatar } from '@/components/network/ProfileAvatar';
 import { Button } from '@/components/ui/Button';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
-import { IconRing } from '@/components/ui/IconRing';
 import { ListCard } from '@/components/ui/ListCard';
 import { Sheet } from '@/components/ui/Sheet';
 import { getDisplayName } from '@/domain/device';
@@ -86,7 +85,8 @@ export function ProfileSheet({ mac, onClose }: { mac: string; onClose: () => voi
           />
         ))}
         <ChoiceRow
-          leading={<IconRing icon={UserRoundX} iconColor="textSecondary" size={42} />}
+          icon={UserRoundX}
+          iconColor="textSecondary"
           title={t('deviceDetail.profile.none')}
           subtitle={t('deviceDetail.profile.noRules')}
           isSelected={assignedId === null}

@@ -20,7 +20,8 @@ export function HorizontalPath({ segments, isLive }: PathProps) {
         <Fragment key={segment.nodeId}>
           <PathEndpoint segment={segment} isLive={isLive} style={styles.endpoint}>
             <AppText variant="pill" numberOfLines={2} isCentered style={styles.caption}>
-              {segment.name}
+              {/* The zero-width space lets a MAC address wrap between octets. */}
+              {segment.name.replaceAll(':', ':\u200B')}
             </AppText>
           </PathEndpoint>
           {segment.link && <HorizontalLink link={segment.link} isLive={isLive} />}
