@@ -6,11 +6,13 @@ import { createPreviewServices } from './fakes/createPreviewServices';
 import { readPreviewSettings } from './fakes/previewSettings';
 import {
   addFocusedInputGetter,
+  keepLayoutOfCoveredScreens,
   preventScrollOnFocus,
   simulateFontScale,
 } from './fakes/reactNativeWebPatches';
 
 addFocusedInputGetter();
+keepLayoutOfCoveredScreens();
 preventScrollOnFocus();
 simulateFontScale(readPreviewSettings().fontScale);
 

@@ -15,6 +15,18 @@ export function preventScrollOnFocus(): void {
   };
 }
 
+/**
+ * A covered screen keeps its layout on a phone. Under the web stack's `display: none`, FlashList
+ * would measure every row as 0 pt high and mount them all.
+ */
+export function keepLayoutOfCoveredScreens(): void {
+  const styleSheet = new CSSStyleSheet();
+  styleSheet.replaceSync(
+    '[aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden }',
+  );
+  document.adoptedStyleSheets.push(styleSheet);
+}
+
 /** Scales text as a phone's text size setting does, which react-native-web does not implement. */
 export function simulateFontScale(fontScale: number): void {
   if (fontScale === 1) return;

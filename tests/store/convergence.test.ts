@@ -13,8 +13,11 @@ import {
 } from '../../dev/gateway/scenarios/familyIds';
 import { startTestRuntime } from '../support/testRuntime';
 
-// A model-based test: the fake gateway is the model. Set SEQUENCE_COUNT for a longer run.
-const PARAMETERS = { seed: 20270110, numRuns: Number(process.env.SEQUENCE_COUNT ?? 60) };
+// A model-based test: the fake gateway is the model. Set SEQUENCE_COUNT and SEED for a longer run.
+const PARAMETERS = {
+  seed: Number(process.env.SEED ?? 20270110),
+  numRuns: Number(process.env.SEQUENCE_COUNT ?? 60),
+};
 const TIMEOUT_MS = 60_000 + PARAMETERS.numRuns * 1_000;
 /** Longer than the slowest request plus the longest polling interval. */
 const SETTLE_DURATION_MS = 30_000;

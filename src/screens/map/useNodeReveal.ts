@@ -1,7 +1,8 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
+import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, type RefObject } from 'react';
 
+import { durationMs } from '@/design-system/motion';
 import type { MapRow } from '@/domain/map/mapLayout';
 import type { TabScreenProps } from '@/navigation/routes';
 
@@ -9,11 +10,16 @@ import type { TabScreenProps } from '@/navigation/routes';
 export function useNodeReveal(listRef: RefObject<FlashListRef<MapRow> | null>, rows: MapRow[]) {
   const navigation = useNavigation<TabScreenProps<'Map'>['navigation']>();
   const { params } = useRoute<TabScreenProps<'Map'>['route']>();
-  const index = rows.findIndex((row) => row.nodeId === params?.revealedNodeId);
+  const offset = rows.find((row) => row.nodeId === params?.revealedNodeId)?.top;
+  const isFocused = useIsFocused();
 
   useEffect(() => {
-    if (index === -1) return;
-    void listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
-    navigation.setParams({ revealedNodeId: undefined });
-  }, [listRef, navigation, index]);
+    if (offset === undefined || !isFocused) return;
+    // The delay lets the screen transition uncover the map first.
+    const timer = setTimeout(() => {
+      listRef.current?.scrollToOffset({ offset, animated: true });
+      navigation.setParams({ revealedNodeId: undefined });
+    }, durationMs.standard);
+    return () => clearTimeout(timer);
+  }, [listRef, navigation, offset, isFocused]);
 }
