@@ -20,7 +20,7 @@ for (const [prefix, registration] of Object.entries(registry)) {
 }
 
 const lines = [...prefixesByBrand]
-  .map(([brand, prefixes]) => `${brand}\t${prefixes.sort().join(' ').toLowerCase()}`)
+  .map(([brand, prefixes]) => `${brand}\t${prefixes.sort().join('\t').toLowerCase()}\t`)
   .sort();
 const isAscii = (text: string) => /^\p{ASCII}*$/u.test(text);
 

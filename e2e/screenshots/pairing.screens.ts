@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 
 import { FakeGateway } from '../../dev/gateway/FakeGateway';
 import { serveGateway } from '../support/fixtures';
+import { waitForTransitions } from '../support/waitForTransitions';
 import { test } from './fixtures';
 
 test('sign-in and pairing @main', async ({ app, page, saveScreenshot }) => {
@@ -55,6 +56,7 @@ test('no gateway found', async ({ app, page, saveScreenshot }) => {
   await saveScreenshot('pairing-camera-denied');
 
   await app.pressButton('Type the details instead');
+  await waitForTransitions(page);
   await page.getByRole('textbox', { name: 'Gateway address' }).fill('192.168.1');
   await app.pressButton('Find gateway');
   await saveScreenshot('pairing-address');

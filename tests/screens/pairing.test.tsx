@@ -239,6 +239,12 @@ describe('label scan', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
+  it('stays available when the only gateway found is unsupported', async () => {
+    await renderDiscovery(({ gateway }) => gateway.controls.setModel('HG-200'));
+
+    expect(screen.getByRole('button', { name: 'Scan the label instead' })).toBeOnTheScreen();
+  });
+
   it('offers manual entry when the camera is denied', async () => {
     const { user } = await renderDiscovery((phone) => (phone.isCameraAllowed = false));
     await pressButton(user, 'Scan the label instead');

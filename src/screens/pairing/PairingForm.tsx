@@ -42,9 +42,19 @@ export function PairingForm({
   const isTall = useIsTallLayout();
   const isKnown = gateway.serial === knownGateway?.serial;
 
-  if (!isSupportedModel('gateway', gateway.model)) {
+  const isSupported = isSupportedModel('gateway', gateway.model);
+  const scanButton = canScanLabel && (
+    <Button
+      variant="secondary"
+      icon={ScanLine}
+      label={t('pairing.scanLabelInstead')}
+      onPress={() => navigation.navigate('ScanLabel', { hasFoundGateway: isSupported })}
+    />
+  );
+
+  if (!isSupported) {
     return (
-      <ScrollScreen header={header}>
+      <ScrollScreen header={header} footer={scanButton}>
         <UnsupportedModelAdvice role="gateway" model={gateway.model} />
       </ScrollScreen>
     );
@@ -58,14 +68,7 @@ export function PairingForm({
         isDisabled={form.isLockedOut}
         onPress={form.submitCode}
       />
-      {canScanLabel && (
-        <Button
-          variant="secondary"
-          icon={ScanLine}
-          label={t('pairing.scanLabelInstead')}
-          onPress={() => navigation.navigate('ScanLabel', { hasFoundGateway: true })}
-        />
-      )}
+      {scanButton}
     </>
   );
   return (
