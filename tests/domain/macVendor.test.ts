@@ -35,7 +35,7 @@ describe('findVendor', () => {
   it('prefers the longest matching prefix', () => {
     jest.isolateModules(() => {
       jest.doMock('@/domain/generated/macVendors.json', () => ({
-        blocks: ['MA-L\t001122\nMA-M\t0011223'],
+        blocks: ['MA-L\t001122\t\nMA-M\t0011223\t'],
       }));
       const isolatedModule = jest.requireActual('@/domain/macVendor');
       const macs = ['00:11:22:33:44:55', '00:11:22:03:44:55'];
