@@ -21,6 +21,6 @@ await runCommand(async () => {
     logger.error({ timeoutMs: SHUTDOWN_TIMEOUT_MS }, 'shutdown timed out');
     process.exit(1);
   }, SHUTDOWN_TIMEOUT_MS).unref();
-  await server.stop();
+  await server.stopServer();
   logger.info('shutdown completed');
 });

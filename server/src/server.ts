@@ -8,7 +8,7 @@ import { scheduleCleanup } from './services/cleanup.js';
 export interface RunningServer {
   port: number;
   /** Finishes the requests in flight, then closes the database connections. */
-  stop: () => Promise<void>;
+  stopServer: () => Promise<void>;
 }
 
 export async function startServer(config: Config, logger: Logger): Promise<RunningServer> {
@@ -17,10 +17,10 @@ export async function startServer(config: Config, logger: Logger): Promise<Runni
   const port = await bindServer(server, config.HOST, config.PORT);
   const stopCleanup = scheduleCleanup(database, logger);
 
-  async function stop() {
+  async function stopServer() {
     await Promise.all([drainServer(server), stopCleanup()]);
     await database.$client.end();
   }
 
-  return { port, stop };
+  return { port, stopServer };
 }

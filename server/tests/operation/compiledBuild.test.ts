@@ -92,7 +92,7 @@ describe('dist/migrate.js', () => {
 
   it('reports an unreachable MySQL in one line', async () => {
     const proxy = await startDatabaseProxy(databaseUrl);
-    await proxy.stop();
+    await proxy.stopProxy();
 
     const { result } = runScript('dist/migrate.js', { DATABASE_URL: proxy.url });
 

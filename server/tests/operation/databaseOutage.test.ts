@@ -12,11 +12,11 @@ const { email, token } = await directClient.signUp();
 
 async function startInstanceBehindProxy() {
   const proxy = await startDatabaseProxy(databaseUrl);
-  const { client, stop } = await startInstance({ DATABASE_URL: proxy.url });
+  const { client, stopServer } = await startInstance({ DATABASE_URL: proxy.url });
   onTestFinished(async () => {
     proxy.resume();
-    await stop();
-    await proxy.stop();
+    await stopServer();
+    await proxy.stopProxy();
   });
 
   async function getAccountStatus() {
@@ -32,7 +32,7 @@ async function startInstanceBehindProxy() {
 }
 
 describe.each([
-  { state: 'stopped', beginOutage: 'stop', endOutage: 'restart' },
+  { state: 'stopped', beginOutage: 'stopProxy', endOutage: 'restart' },
   { state: 'frozen', beginOutage: 'freeze', endOutage: 'resume' },
 ] as const)('with MySQL $state', ({ beginOutage, endOutage }) => {
   it('answers 503 within 3 s', async () => {

@@ -45,7 +45,7 @@ export async function startDatabaseProxy(databaseUrl: string) {
     resumeNewConnections() {
       isFrozen = false;
     },
-    async stop() {
+    async stopProxy() {
       for (const socket of sockets) socket.destroy();
       await once(server.close(), 'close');
     },

@@ -12,9 +12,9 @@ export async function startInstance(environment: NodeJS.ProcessEnv) {
   const logLines: string[] = [];
   const logger = createLogger('info', { write: (line) => logLines.push(line) });
   const config = parseConfig({ PORT: '0', TRUST_PROXY: '1', ...environment });
-  const { port, stop } = await startServer(config, logger);
+  const { port, stopServer } = await startServer(config, logger);
   const url = `http://127.0.0.1:${port}`;
-  return { url, client: createClient(url), logLines, stop };
+  return { url, client: createClient(url), logLines, stopServer };
 }
 
 /** Starts a server on a new database for the calling test file. */
@@ -25,7 +25,7 @@ export async function startTestServer(environment: NodeJS.ProcessEnv = {}) {
   const instance = await startInstance({ DATABASE_URL: databaseUrl, ...environment });
 
   afterAll(async () => {
-    await instance.stop();
+    await instance.stopServer();
     await database.$client.end();
     await dropDatabase(databaseUrl);
   });
@@ -33,7 +33,7 @@ export async function startTestServer(environment: NodeJS.ProcessEnv = {}) {
   /** Starts another instance on the same database for the current test. */
   async function startSecondInstance(overrides: NodeJS.ProcessEnv = {}) {
     const secondInstance = await startInstance({ DATABASE_URL: databaseUrl, ...overrides });
-    onTestFinished(secondInstance.stop);
+    onTestFinished(secondInstance.stopServer);
     return secondInstance.client;
   }
 
