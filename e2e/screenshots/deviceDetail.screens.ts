@@ -31,6 +31,7 @@ test('device and its sheets @main', async ({ app, page, saveScreenshot }) => {
   await page.keyboard.insertText('The laptop that lives in the kitchen');
   await saveScreenshot('device-rename-error');
   await closeSheet(page);
+  await app.pressButton('Discard changes');
 
   for (const [buttonName, sheetName] of [
     ['Pause', 'pause'],

@@ -59,7 +59,7 @@ test('node problems', async ({ app, page, gateway, saveScreenshot }) => {
 
   await app.pressButton('Restart');
   await app.pressButton('Restart gateway');
-  await app.getText('Living room').scrollIntoViewIfNeeded();
+  await app.getText('Living room').last().scrollIntoViewIfNeeded();
   await saveScreenshot('node-gateway-restarting');
   gateway.controls.setReachable(false);
   await app.pressButton('Back');
