@@ -30,7 +30,7 @@ test('device and its sheets @main', async ({ app, page, saveScreenshot }) => {
   await saveScreenshot('device-rename');
   await page.keyboard.insertText('The laptop that lives in the kitchen');
   await saveScreenshot('device-rename-error');
-  await closeSheet(page);
+  await page.keyboard.press('Escape');
   await app.pressButton('Discard changes');
 
   for (const [buttonName, sheetName] of [
