@@ -56,4 +56,6 @@ module.exports = {
   projects: [nodeProject, createPhoneProject('ios'), createPhoneProject('android')],
   // The first test of a file also loads the whole app, which is slow with a cold transform cache.
   testTimeout: 120_000,
+  // A worker retains memory from each file that loads React Native, so it is restarted periodically.
+  workerIdleMemoryLimit: '1GB',
 };
